@@ -1,0 +1,19 @@
+# The order of this list is the order of the Study screen.
+- { id: patient-assessment, name: Patient Assessment }
+- { id: blood-gases, name: Blood Gases }
+- { id: ventilation, name: Mechanical Ventilation }
+- { id: oxygen-therapy, name: Oxygen Therapy }
+- { id: airway-management, name: Airway Management }
+- { id: pharmacology, name: Pharmacology }
+- { id: pulmonary-function, name: Pulmonary Function }
+- { id: neonatal-pediatric, name: Neonatal and Pediatric }
+- { id: hemodynamics, name: Hemodynamics }
+- { id: ethics, name: Ethics and Communication }
+- { id: infection-control, name: Infection Control }
+- { id: equipment, name: Equipment }
+- { id: calculations, name: Calculations }
+- { id: airway-clearance, name: Airway Clearance }
+- { id: perioperative-trauma, name: Peri-operative and Trauma }
+- { id: disease-management, name: Disease Management }
+- { id: sleep-disorders, name: Sleep Disorders }
+- { id: emergency-transport, name: Emergency and Transport }

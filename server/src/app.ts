@@ -1,0 +1,34 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import type { Dependencies } from './dependencies.ts';
+import { ApiError } from './http/api-error.ts';
+import { handleError } from './http/error-handler.ts';
+import { createRequestLogger } from './http/request-logger.ts';
+import { routes } from './routes.ts';
+
+const MAX_BODY_SIZE = '4mb';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.disable('etag');
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+
+  for (const { operation, handleRequest } of routes) {
+    app[operation.method](operation.path, (req, res) => {
+      // Responses depend on the bearer token, and a device's HTTP cache outlives an account.
+      res.set('Cache-Control', 'no-store');
+      return handleRequest(dependencies, req, res);
+    });
+  }
+
+  app.use((req) => {
+    throw new ApiError('not_found', `No route matches ${req.method} ${req.path}.`);
+  });
+  app.use(handleError);
+  return app;
+}

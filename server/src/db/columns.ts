@@ -1,0 +1,14 @@
+import { customType } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` that reads and writes ISO 8601 strings, as the API does. */
+export const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** User-typed text, stored with JSON escapes because `text` cannot hold NUL or a lone surrogate. */
+export const escapedText = customType<{ data: string; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => JSON.stringify(value).slice(1, -1),
+  fromDriver: (value) => String(JSON.parse(`"${value}"`)),
+});

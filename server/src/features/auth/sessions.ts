@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { authSessions, refreshTokens } from '../../db/schema/accounts.ts';
+import type { AccessClaims } from './access-tokens.ts';
+import { generateToken, hashToken } from './opaque-tokens.ts';
+
+const REFRESH_TOKEN_LIFETIME = '180 days';
+
+export interface SessionGrant extends AccessClaims {
+  refreshToken: string;
+}
+
+async function issueRefreshToken(
+  db: Database,
+  sessionId: string,
+  parentTokenHash: string | null,
+): Promise<string> {
+  const refreshToken = generateToken();
+  await db.insert(refreshTokens).values({
+    tokenHash: hashToken(refreshToken),
+    sessionId,
+    parentTokenHash,
+    expiresAt: sql`now() + ${REFRESH_TOKEN_LIFETIME}::interval`,
+  });
+  return refreshToken;
+}
+
+function selectSessionId(db: Database, tokenHash: string) {
+  return db
+    .select({ sessionId: refreshTokens.sessionId })
+    .from(refreshTokens)
+    .where(and(eq(refreshTokens.tokenHash, tokenHash), gt(refreshTokens.expiresAt, sql`now()`)));
+}
+
+export function createSession(db: Database, userId: string): Promise<SessionGrant> {
+  return db.transaction(async (tx) => {
+    const sessionId = randomUUID();
+    await tx.insert(authSessions).values({ id: sessionId, userId });
+    return { userId, sessionId, refreshToken: await issueRefreshToken(tx, sessionId, null) };
+  });
+}
+
+/**
+ * Issues a successor to `refreshToken`, or returns null if it is unknown or expired. A token stays
+ * valid until one of its successors is used, so a lost response does not end the session.
+ */
+export function rotateRefreshToken(
+  db: Database,
+  refreshToken: string,
+): Promise<SessionGrant | null> {
+  const tokenHash = hashToken(refreshToken);
+
+  return db.transaction(async (tx) => {
+    const [session] = await tx
+      .select()
+      .from(authSessions)
+      .where(inArray(authSessions.id, selectSessionId(tx, tokenHash)))
+      .for('update');
+    // Read again under the lock: a concurrent rotation may have revoked the token.
+    const [token] = await selectSessionId(tx, tokenHash);
+    if (!session || !token) return null;
+
+    await tx
+      .delete(refreshTokens)
+      .where(
+        and(
+          eq(refreshTokens.sessionId, session.id),
+          ne(refreshTokens.tokenHash, tokenHash),
+          sql`${refreshTokens.parentTokenHash} is distinct from ${tokenHash}`,
+        ),
+      );
+    const successor = await issueRefreshToken(tx, session.id, tokenHash);
+    return { userId: session.userId, sessionId: session.id, refreshToken: successor };
+  });
+}
+
+export async function revokeSession(db: Database, refreshToken: string): Promise<void> {
+  await db
+    .delete(authSessions)
+    .where(inArray(authSessions.id, selectSessionId(db, hashToken(refreshToken))));
+}

@@ -1,0 +1,25 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { entitlements } from '../../db/schema/accounts.ts';
+import type { Purchase } from './receipt-verifier.ts';
+
+export async function readEntitlement(db: Database, userId: string) {
+  const [row] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
+  if (!row) return { active: false, plan: null, expiresAt: null };
+
+  const isExpired = row.expiresAt !== null && Date.parse(row.expiresAt) <= Date.now();
+  return { active: row.active && !isExpired, plan: row.plan, expiresAt: row.expiresAt };
+}
+
+export async function grantEntitlement(
+  db: Database,
+  userId: string,
+  purchase: Purchase,
+): Promise<void> {
+  const entitlement = { ...purchase, active: true };
+  await db
+    .insert(entitlements)
+    .values({ userId, ...entitlement })
+    .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+}

@@ -46,16 +46,18 @@
     5 back blows, then 5 abdominal thrusts, repeated
 
     Start CPR if the person becomes unresponsive.
-- id: anaphylaxis-first-drug-and-route
-  front: What is the first drug for an adult with anaphylaxis?
+- id: rapid-response-activation-authority
+  front: Who may call the rapid response team?
   back: |
-    Epinephrine, 0.3 to 0.5 mg into the thigh muscle
-- id: massive-hemoptysis-emergency-position
-  front: Which side goes down when one lung is bleeding heavily?
-  back: |
-    The bleeding side
+    Any staff member who is worried about a patient
 
-    This keeps blood out of the good lung.
+    No order is needed. Many hospitals let families call too.
+- id: hospital-fire-evacuation-direction
+  front: Where are patients moved first when fire forces a unit to evacuate?
+  back: |
+    Past the smoke doors on the same floor
+
+    Evacuation is horizontal before it is vertical.
 - id: venous-air-embolism-position
   front: How is a patient with a venous air embolism positioned?
   back: |

@@ -20,7 +20,7 @@ steps:
         points: -1
         feedback: An apneic infant cannot draw oxygen in.
         caseUpdate: The color does not change. The nurse dries, stimulates and positions the infant.
-      - text: Intubate and suction below the cords
+      - text: Intubate and suction below the vocal cords
         points: -1
         feedback: Routine tracheal suction for meconium delays ventilation without improving outcomes.
         caseUpdate: Little is recovered in 40 seconds. The nurse then dries and positions the infant.
@@ -56,10 +56,6 @@ steps:
       What do you do now?
     vitalSigns: { heartRate: 54 }
     options:
-      - text: Start compressions, three to each breath
-        points: -1
-        feedback: Compressions cannot help until there is air in the lungs.
-        caseUpdate: Nothing improves. The leader stops compressions and calls for corrective steps.
       - text: Reapply the mask and reposition the head
         points: 2
         feedback: A leak or a blocked airway explains most failed mask ventilation.
@@ -72,6 +68,10 @@ steps:
         points: -1
         feedback: More breaths are of no use when none reaches the lungs.
         caseUpdate: The chest stays still, and the leader calls for corrective steps.
+      - text: Start chest compressions, three to each breath
+        points: -1
+        feedback: Compressions cannot help until there is air in the lungs.
+        caseUpdate: Nothing improves. The leader stops compressions and calls for corrective steps.
   - prompt: |
       Mask ventilation remains poor despite the corrective steps. A 3.5-mm endotracheal tube is inserted.
 

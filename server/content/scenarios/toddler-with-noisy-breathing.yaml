@@ -20,7 +20,7 @@ steps:
         points: -2
         feedback: Distress increases turbulence and can close a narrowed airway.
         caseUpdate: He screams and turns dusky, then slowly recovers in his father's arms.
-      - text: Watch him on his father's lap and take a history
+      - text: Watch him on his father's lap
         points: 2
         feedback: Observation gives the diagnosis and the severity without worsening the obstruction.
         caseUpdate: He settles enough for you to see his breathing at rest.
@@ -100,7 +100,7 @@ steps:
       What do you do?
     vitalSigns: { heartRate: 96, respiratoryRate: 16, spo2Percent: 84 }
     options:
-      - text: Assist by bag and mask and call for intubation
+      - text: Give mask breaths and call anesthesia
         points: 2
         feedback: Less noise with less alertness means that he is barely moving air.
         caseUpdate: Slow, two-person breaths raise the SpO₂ as the anesthesiologist arrives.

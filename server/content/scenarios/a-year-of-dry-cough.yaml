@@ -105,7 +105,7 @@ steps:
         caseUpdate: The pulmonologist prescribes nintedanib instead.
       - text: Prednisone with azathioprine
         points: -2
-        feedback: This combination increased deaths and admissions in idiopathic pulmonary fibrosis.
+        feedback: In a trial that added acetylcysteine, this combination increased deaths and admissions in idiopathic pulmonary fibrosis.
         caseUpdate: The pulmonologist explains the danger and prescribes nintedanib.
       - text: Tiotropium with olodaterol
         points: 0

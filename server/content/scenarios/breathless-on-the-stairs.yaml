@@ -57,7 +57,7 @@ steps:
       Valid efforts give an FEV₁ of 1.30 L and an FVC of 2.70 L. After albuterol they are 1.38 L
       and 2.78 L. Her predicted FEV₁ is 2.45 L and predicted FVC is 3.10 L.
 
-      How should you describe these results?
+      How should you describe these results, using GOLD grades?
     vitalSigns: { heartRate: 92, respiratoryRate: 18, spo2Percent: 94, bloodPressure: 130/80 }
     options:
       - text: Obstruction that reverses with albuterol

@@ -92,7 +92,7 @@ steps:
       - text: Lower the set rate
         points: 2
         feedback: His usual PaCO₂ is 58 mm Hg. Returning toward it corrects the pH and restores his drive.
-        caseUpdate: At 13/min his pH settles at 7.39, and he begins to trigger.
+        caseUpdate: At 15/min his pH settles at 7.39, and he begins to trigger.
       - text: Raise the FiO₂ to 0.50
         points: -1
         feedback: His saturation is on target, and oxygen does not address the pH.

@@ -26,9 +26,9 @@ steps:
         points: 2
         feedback: These grade the shock and capture the organism without delaying treatment.
         caseUpdate: The samples are drawn as a second IV is placed.
-      - text: Sputum culture and a viral swab
+      - text: Sputum culture, urine antigens and a viral swab
         points: 0
-        feedback: Both are useful later, but neither assesses his circulation.
+        feedback: These help identify the organism, but none assesses his circulation.
         caseUpdate: The specimens are sent, and the physician adds lactate, blood cultures and a gas.
   - prompt: |
       The radiograph shows right middle and lower lobe consolidation. Lactate is 5.2 mmol/L. The gas
@@ -135,10 +135,10 @@ steps:
         points: 0
         feedback: They describe volume but do not show that perfusion has recovered.
         caseUpdate: The values settle nothing. A repeat lactate is 2.8 mmol/L, and he is extubated on day four.
-      - text: White cell count and temperature
+      - text: White cell count, temperature and sputum color
         points: 0
         feedback: They follow the infection over days and say little about shock over hours.
-        caseUpdate: Both are unchanged. A repeat lactate is 2.8 mmol/L, and he is extubated on day four.
+        caseUpdate: All are unchanged. A repeat lactate is 2.8 mmol/L, and he is extubated on day four.
       - text: Lactate, capillary refill and urine output
         points: 2
         feedback: These show whether the tissues are being perfused, which pressure alone cannot.

@@ -15,7 +15,7 @@
     What does Canadian Airway Focus Group guidance advise now?
   options:
     - text: Proceed directly to a scalpel-bougie cricothyrotomy
-      explanation: An emergency neck airway is for a patient who cannot be oxygenated.
+      explanation: With easy oxygenation and elective surgery, there is time for less invasive options.
     - text: Continue attempts for as long as SpO₂ stays above 90%
       explanation: Repeated trauma can turn an easy mask airway into an impossible one.
     - text: Declare failure and pause to choose an exit strategy

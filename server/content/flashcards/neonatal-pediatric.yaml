@@ -225,4 +225,4 @@
   back: |
     5 back blows, then 5 chest thrusts, repeated
 
-    Abdominal thrusts are not used before 1 year.
+    Use the heel of one hand. Abdominal thrusts are not used before 1 year.

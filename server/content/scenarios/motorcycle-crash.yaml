@@ -147,5 +147,5 @@ steps:
         caseUpdate: A nurse sees fluid moving up the tubing and lowers the unit.
       - text: Keep it upright and below his chest
         points: 2
-        feedback: Air and fluid can leave, and neither can return.
+        feedback: With the tube unclamped and the suction port open, air and fluid can leave and neither can return.
         caseUpdate: The trip is uneventful. He is extubated 3 days after fixation.

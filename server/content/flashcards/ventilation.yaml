@@ -151,7 +151,7 @@
     If pressure does not recover, suspect pneumothorax.
 
 - id: copd-ventilator-paco2-goal
-  front: What PaCO₂ is the goal when ventilating a chronic CO₂ retainer?
+  front: What PaCO₂ is the goal after intubating a chronic CO₂ retainer?
   back: |
     The patient's usual level
 

@@ -100,7 +100,7 @@ steps:
         feedback: More pressure forces more gas into the pleural space.
         caseUpdate: His pulse fades. The physician decompresses the chest and places a tube.
   - prompt: |
-      The lung has re-expanded. The water seal bubbles with each breath, and exhaled VT is 50
+      A day later, the lung is re-expanded. The water seal bubbles with each breath, and exhaled VT is 50
       mL below the set value. On a PEEP of 14 cm H₂O and an FiO₂ of 0.50, PaO₂ is 92 mm Hg and
       pH is 7.32.
 

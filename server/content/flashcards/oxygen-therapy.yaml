@@ -122,12 +122,12 @@
 
     Less than 3.85 at 12 hours predicts intubation.
 
-- id: refractory-hypoxemia-cause
-  front: What causes hypoxemia that barely responds to a high FiO₂?
+- id: oxygen-hazard-to-preterm-eyes
+  front: Which eye injury does excess oxygen promote in preterm infants?
   back: |
-    Shunt
+    Retinopathy of prematurity
 
-    Collapsed or flooded alveoli need CPAP or PEEP.
+    Hyperoxia halts the growth of retinal vessels, which later regrow abnormally.
 
 - id: one-sided-pneumonia-position
   front: Which side goes down to improve oxygenation in an adult with one-sided pneumonia?
@@ -150,12 +150,12 @@
 
     Hypoxic vasoconstriction is released. The Haldane effect and reduced drive add to the rise.
 
-- id: oxygen-induced-hypercapnia-response
-  front: How is oxygen adjusted when too much has caused hypercapnia?
+- id: reservoir-cannula-principle
+  front: How does a reservoir cannula conserve oxygen?
   back: |
-    Step it down to an SpO₂ of 88 to 92%
+    It stores oxygen during exhalation for the next breath
 
-    Stopping it abruptly causes rebound hypoxemia.
+    A store of about 20 mL lets a lower flow give the same saturation.
 
 - id: oxygen-and-bleomycin
   front: Which chemotherapy drug makes a high FiO₂ especially hazardous?

@@ -256,12 +256,12 @@
 
     On the right, the middle lobe touches the heart border.
 
-- id: neck-flexion-tube-movement
-  front: How does neck flexion move an endotracheal tube's tip?
+- id: minimum-adult-urine-output
+  front: What is the lowest adequate urine output for an adult?
   back: |
-    About 2 cm toward the carina
+    About 0.5 mL/kg/h
 
-    Extension moves it about 2 cm away.
+    That is 35 mL/h at 70 kg. Less can be an early sign of low cardiac output.
 
 - id: light-criteria-protein-ratio
   front: Which pleural fluid to serum protein ratio marks an exudate?

@@ -52,12 +52,12 @@
     It dilates the pupil and can trigger angle-closure glaucoma
 
     A mouthpiece is safer than a mask.
-- id: rapid-onset-long-acting-agonist
-  front: Which LABA is used with a corticosteroid as both controller and reliever?
+- id: first-vasopressor-in-septic-shock
+  front: Which vasopressor is the first choice in septic shock?
   back: |
-    Formoterol
+    Norepinephrine
 
-    It acts within about 3 minutes and lasts 12 hours.
+    The usual first goal is a mean arterial pressure of 65 mm Hg.
 - id: laba-partner-in-asthma
   front: In asthma, what must always accompany a LABA?
   back: |

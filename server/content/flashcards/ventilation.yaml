@@ -294,12 +294,12 @@
   back: |
     Raising IPAP
 
-- id: bilevel-change-for-obstruction
-  front: Which bilevel setting treats obstructive apneas?
+- id: high-pressure-limit-setting
+  front: Where is the high-pressure limit usually set in volume control?
   back: |
-    EPAP
+    About 10 cm H₂O above the PIP
 
-    Raise IPAP equally to keep the same support.
+    A tighter limit cuts breaths short. A looser one is slow to reveal an obstruction.
 
 - id: bilevel-copd-gas-criteria
   front: Which blood gas calls for bilevel ventilation in a COPD exacerbation?
@@ -335,10 +335,12 @@
   back: |
     Comfortable support, a search for the cause, and a trial the next day
 
-- id: absent-cuff-leak-treatment
-  front: What is given before extubation when a high-risk patient has no cuff leak?
+- id: inspiratory-pressure-for-liberation
+  front: Which maximal inspiratory pressure suggests enough strength for liberation?
   back: |
-    A systemic steroid, at least 4 hours ahead
+    More negative than −20 to −30 cm H₂O
+
+    A weak value predicts failure better than a strong one predicts success.
 
 - id: high-risk-extubation-support
   front: Which support should follow extubation in hypercapnic COPD?
@@ -352,12 +354,12 @@
   back: |
     Everything between the Y-piece and the patient
 
-- id: unilateral-disease-position
-  front: Which position improves oxygenation in one-sided pneumonia?
+- id: apnea-alarm-interval
+  front: What is the usual apnea alarm interval for an adult?
   back: |
-    Good lung down
+    20 seconds
 
-    Reverse it if blood or pus could spill into the good lung.
+    Check the backup settings whenever a spontaneous mode is selected.
 
 - id: ventilating-metabolic-acidosis
   front: What must the ventilator match after intubation in severe metabolic acidosis?

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 
 import cors from 'cors';
 import express from 'express';
+import { z } from 'zod';
 
 import { createApp } from '../src/app.ts';
 import { parseConfig } from '../src/config.ts';
@@ -31,5 +32,7 @@ export async function startDevServer(
     .use(cors({ maxAge: 600 }), app)
     .listen(config.port);
   await once(server, 'listening');
-  console.log(`API: http://localhost:${config.port}`);
+  // With PORT=0, the operating system chooses the port.
+  const { port } = z.object({ port: z.int() }).parse(server.address());
+  console.log(`API: http://localhost:${port}`);
 }

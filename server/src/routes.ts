@@ -1,5 +1,6 @@
 import { authRoutes } from './features/auth/routes.ts';
 import { contentRoutes } from './features/content/routes.ts';
+import { dailyChallengeRoutes } from './features/daily-challenge/routes.ts';
 import { entitlementRoutes } from './features/entitlement/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { profileRoutes } from './features/profile/routes.ts';
@@ -9,6 +10,7 @@ export const routes = [
   ...authRoutes,
   ...profileRoutes,
   ...contentRoutes,
+  ...dailyChallengeRoutes,
   ...syncRoutes,
   ...entitlementRoutes,
   ...healthRoutes,

@@ -233,7 +233,7 @@
     it when oxygen is being added. Transcutaneous monitoring shows whether the present
     settings ventilate her adequately during sleep.
 
-- id: copd-home-bilevel-low-usage
+- id: copd-home-bilevel-follow-up
   difficulty: foundation
   cognitiveLevel: apply
   setting: homeCare

@@ -1,0 +1,1 @@
+export { PaidLayout as default } from '@/features/billing/components/PaidLayout';

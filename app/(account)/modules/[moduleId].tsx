@@ -1,0 +1,1 @@
+export { ModuleSetupScreen as default } from '@/features/practice/screens/ModuleSetupScreen';

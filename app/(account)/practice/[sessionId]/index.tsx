@@ -1,0 +1,1 @@
+export { PracticePlayerScreen as default } from '@/features/practice/screens/PracticePlayerScreen';

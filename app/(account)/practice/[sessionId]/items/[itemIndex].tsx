@@ -1,0 +1,1 @@
+export { PracticeItemScreen as default } from '@/features/practice/screens/PracticeItemScreen';

@@ -1,0 +1,20 @@
+export const BILLING_MODES = ['succeed', 'cancel', 'fail', 'slow'] as const;
+
+export type BillingMode = (typeof BILLING_MODES)[number];
+
+export interface DevSettings {
+  billingMode?: BillingMode;
+  /** Overrides the address that the dev entry derives from Expo's dev server. */
+  apiUrl?: string;
+}
+
+declare global {
+  var devSettings: DevSettings | undefined;
+}
+
+/** Global, so that end-to-end tests can set it as the dev menu does. */
+export const devSettings: DevSettings = (globalThis.devSettings ??= {});
+
+export function updateDevSettings(changes: DevSettings): void {
+  Object.assign(devSettings, changes);
+}

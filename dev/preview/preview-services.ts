@@ -1,0 +1,20 @@
+import { TextInput } from 'react-native';
+
+import type { AppServices } from '@/services/app-services';
+
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+
+/** Stand-ins for what a browser lacks. */
+export function createPreviewServices(): Partial<AppServices> {
+  // BottomSheetTextInput calls this method, which react-native-web has under its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  return {
+    DateTimePicker: PreviewDateTimePicker,
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+  };
+}

@@ -1,0 +1,5 @@
+- { id: patient-assessment, name: Patient Assessment }
+- { id: blood-gases, name: Blood Gases }
+- { id: ventilation, name: Mechanical Ventilation }
+- { id: oxygen-therapy, name: Oxygen Therapy }
+- { id: neonatal-pediatric, name: Neonatal and Pediatric }

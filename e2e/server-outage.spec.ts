@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from './support/accounts';
+import {
+  answerQuestions,
+  getButton,
+  getText,
+  openTab,
+  setServerReachable,
+  signIn,
+  startModule,
+  waitForSync,
+} from './support/actions';
+import { test } from './support/fixtures';
+
+test('answers given across a relaunch during an outage all reach the server', async ({ page }) => {
+  const account = await createAccount();
+  await signIn(page, account);
+  await setServerReachable(page, false);
+  await startModule(page, 'Blood Gases', 5);
+  await answerQuestions(page, [true, false]);
+
+  await page.goto('/');
+  await expect(getText(page, 'Couldn’t sync. Your progress is saved on this phone.')).toBeVisible();
+  await getButton(page, /^Continue Blood Gases/).click();
+  await getButton(page, 'Next question').click();
+  await answerQuestions(page, [true, true, true]);
+  await getButton(page, 'See results').click();
+  await getButton(page, 'Done').click();
+
+  await setServerReachable(page, true);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sync now').click();
+  await waitForSync(page);
+
+  expect((await account.api.GET('/sync')).data?.answers).toHaveLength(5);
+});

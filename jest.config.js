@@ -1,0 +1,35 @@
+const PACKAGES_TO_TRANSFORM = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
+
+import { ProgressBar, type ProgressBarProps } from './ProgressBar';
+
+/** A progress bar under its label and its value. */
+export function Meter({ valueText, ...barProps }: ProgressBarProps & { valueText: string }) {
+  return (
+    <View style={styles.meter}>
+      <View style={styles.labels}>
+        <Text variant="callout" style={styles.label}>
+          {barProps.label}
+        </Text>
+        <Text variant="callout" weight="semibold">
+          {valueText}
+        </Text>
+      </View>
+      <ProgressBar {...barProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.sm },
+  labels: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+});

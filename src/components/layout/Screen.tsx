@@ -1,0 +1,104 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  KeyboardToolbar,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles } from '@/theme/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme/tokens';
+
+const KEYBOARD_TOOLBAR_HEIGHT = 52;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned below the content. It holds the screen's primary action. */
+  footer?: ReactNode;
+  children: ReactNode;
+  /**
+   * - `scroll`: the content scrolls.
+   * - `form`: it also keeps the focused field and the footer above the keyboard.
+   * - `numberForm`: it also adds a toolbar, because iOS number pads have no Return key.
+   * - `fixed`: the content fills the screen and does its own scrolling and padding.
+   */
+  layout?: 'scroll' | 'form' | 'numberForm' | 'fixed';
+  scrollViewRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  header,
+  footer,
+  children,
+  layout = 'scroll',
+  scrollViewRef,
+}: ScreenProps) {
+  const styles = useThemedStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isForm = layout === 'form' || layout === 'numberForm';
+  const toolbarHeight = layout === 'numberForm' ? KEYBOARD_TOOLBAR_HEIGHT : 0;
+  const bottomInset = isInTabs ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [
+      styles.column,
+      styles.content,
+      { paddingBottom: contentInset + spacing.lg },
+    ],
+    children,
+  } satisfies ScrollView['props'];
+
+  return (
+    <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
+      {header}
+      {layout === 'scroll' && <ScrollView ref={scrollViewRef} {...scrollProps} />}
+      {isForm && (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + toolbarHeight + spacing.xxl}
+          {...scrollProps}
+        />
+      )}
+      {layout === 'fixed' && (
+        <View style={[styles.column, styles.fixedContent, { paddingBottom: contentInset }]}>
+          {children}
+        </View>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          enabled={isForm}
+          offset={{ opened: bottomInset - toolbarHeight }}
+          style={header && !isInTabs ? styles.footerBar : styles.plainFooter}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.column, styles.footer, { marginBottom: bottomInset }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+      {layout === 'numberForm' && <KeyboardToolbar />}
+    </View>
+  );
+}
+
+const useThemedStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.lg },
+  fixedContent: { flex: 1, paddingHorizontal: 0 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md },
+  footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  plainFooter: { backgroundColor: colors.background },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+interface StatusMessageProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+/** An empty, error or locked state: what happened, and the next step. */
+export function StatusMessage({
+  illustration,
+  title,
+  message,
+  action,
+  children,
+}: StatusMessageProps) {
+  return (
+    <View style={styles.container}>
+      {illustration}
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textMuted" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {(action ?? children) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  message: { maxWidth: 300 },
+  actions: { minWidth: 240, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
+});

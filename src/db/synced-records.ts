@@ -1,0 +1,90 @@
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Profile, RecordKind, RecordPage } from '@/api/types';
+
+import { upsertRows } from './bulk-sql';
+import { SINGLETON_ID } from './columns';
+import type { Database } from './connection';
+import { syncQueue } from './schema/device-state';
+import * as tables from './schema/records';
+
+type RecordsByKind = { [Kind in RecordKind]: RecordPage[Kind][number] } & { profile: Profile };
+
+export type SyncedKind = keyof RecordsByKind;
+
+interface SyncedTable {
+  table: SQLiteTable;
+  keyColumn: SQLiteColumn;
+  /** When the server's copy replaces the local one. It wins a tie, so that devices converge. */
+  serverWinsCondition?: SQL;
+}
+
+function defineAppendOnly(table: SQLiteTable, keyColumn: SQLiteColumn): SyncedTable {
+  return { table, keyColumn };
+}
+
+function defineLatestWins(
+  table: SQLiteTable,
+  keyColumn: SQLiteColumn,
+  serverWinsCondition = sql`excluded.updated_at >= updated_at`,
+): SyncedTable {
+  return { table, keyColumn, serverWinsCondition };
+}
+
+function rankExamStatus(status: SQLWrapper): SQL {
+  return sql`case ${status} when 'submitted' then 3 when 'expired' then 2 when 'abandoned' then 1 else 0 end`;
+}
+
+export const syncedTables: Record<SyncedKind, SyncedTable> = {
+  answers: defineAppendOnly(tables.answers, tables.answers.id),
+  scenarioAttempts: defineAppendOnly(tables.scenarioAttempts, tables.scenarioAttempts.id),
+  flashcardReviews: defineAppendOnly(tables.flashcardReviews, tables.flashcardReviews.id),
+  milestones: defineAppendOnly(tables.milestones, tables.milestones.code),
+  questionReports: defineAppendOnly(tables.questionReports, tables.questionReports.id),
+  profile: defineLatestWins(tables.profiles, tables.profiles.userId),
+  notes: defineLatestWins(tables.notes, tables.notes.questionId),
+  bookmarks: defineLatestWins(tables.bookmarks, tables.bookmarks.questionId),
+  streaks: defineLatestWins(tables.streaks, tables.streaks.id),
+  examSessions: defineLatestWins(
+    tables.examSessions,
+    tables.examSessions.id,
+    sql`(${rankExamStatus(sql`excluded.status`)}, excluded.updated_at)
+      >= (${rankExamStatus(sql`status`)}, updated_at)`,
+  ),
+};
+
+/** The kinds that `/sync` carries. The profile has an endpoint of its own. */
+export const RECORD_KINDS = Object.keys(syncedTables).filter(
+  (kind): kind is RecordKind => kind !== 'profile',
+);
+
+/** Stores a local change and its queue entry in one transaction. */
+export async function saveRecord<Kind extends SyncedKind>(
+  db: Database,
+  kind: Kind,
+  record: RecordsByKind[Kind],
+): Promise<void> {
+  const { table, keyColumn } = syncedTables[kind];
+  const row: Record<string, unknown> = record;
+  const recordKey = String(row[keyColumn.name] ?? SINGLETON_ID);
+
+  await db.transaction(async (tx) => {
+    await upsertRows(tx, table, [row]);
+    // The entry gets a new id, so that a push already under way does not confirm this change.
+    await tx
+      .delete(syncQueue)
+      .where(and(eq(syncQueue.kind, kind), eq(syncQueue.recordKey, recordKey)));
+    await tx.insert(syncQueue).values({ kind, recordKey });
+  });
+}
+
+/** Stores the server's copies, except where the local copy is newer. */
+export async function mergeServerRecords<Kind extends SyncedKind>(
+  db: Database,
+  kind: Kind,
+  records: RecordsByKind[Kind][],
+): Promise<void> {
+  const { table, serverWinsCondition } = syncedTables[kind];
+  await upsertRows(db, table, records, serverWinsCondition);
+}

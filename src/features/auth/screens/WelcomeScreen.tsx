@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Logo } from '@/components/illustrations/Logo';
+import { LungsIllustration } from '@/components/illustrations/LungsIllustration';
+import { Screen } from '@/components/layout/Screen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useRuntime } from '@/store/runtime-context';
+import { spacing } from '@/theme/tokens';
+
+/** The height that the logo, the text and the buttons need. */
+const RESERVED_HEIGHT = 450;
+
+export function WelcomeScreen() {
+  const { sessionStore } = useRuntime();
+  const hasSessionExpired = useStore(sessionStore, (state) => state.endReason === 'expired');
+  const { height } = useWindowDimensions();
+  const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT));
+
+  return (
+    <Screen
+      footer={
+        <>
+          {hasSessionExpired && (
+            <Banner message="Please sign in again. Your progress is safe on this phone." />
+          )}
+          <Button label="Create a free account" onPress={() => router.push('/sign-up')} />
+          <Button label="Sign in" variant="secondary" onPress={() => router.push('/sign-in')} />
+        </>
+      }
+    >
+      <View style={styles.brand}>
+        <Logo />
+        <Text variant="title">Eupnea</Text>
+      </View>
+      <View style={styles.introduction}>
+        <LungsIllustration width={illustrationWidth} />
+        <Text role="heading" variant="display" align="center">
+          {'Breathe easy\non exam day'}
+        </Text>
+        <Text color="textMuted" align="center" style={styles.description}>
+          Board-style practice for respiratory therapy students in the US and Canada.
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  description: { maxWidth: 304 },
+});

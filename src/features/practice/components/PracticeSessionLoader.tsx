@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { Header } from '@/components/navigation/Header';
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { AccessGate } from '@/features/billing/components/AccessGate';
+import { useLocalQuery } from '@/store/local-data-hooks';
+
+import { type PracticeSession, readPracticeSession } from '../db/practice-sessions';
+
+/** Loads the route's session, and covers its loading, error, missing and locked states. */
+export function PracticeSessionLoader({
+  children,
+}: {
+  children: (session: PracticeSession) => ReactNode;
+}) {
+  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
+  const query = useLocalQuery(['practiceSession', sessionId], (db) =>
+    readPracticeSession(db, sessionId),
+  );
+
+  if (!query.isSuccess) {
+    return (
+      <Screen header={<Header variant="close" title="Practice" />}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  if (!query.data) return <NotFoundScreen />;
+
+  const isFree = query.data.items.every((item) => item.question.isFree);
+  return <AccessGate isFree={isFree}>{children(query.data)}</AccessGate>;
+}

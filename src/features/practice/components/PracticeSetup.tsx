@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+
+import type { Difficulty, Setting } from '@/api/types';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Header } from '@/components/navigation/Header';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ChipFilter } from '@/components/ui/ChipFilter';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import type { QuestionFilters } from '@/db/question-conditions';
+import { formatCount } from '@/lib/format';
+import { DIFFICULTIES, DIFFICULTY_LABELS, SETTING_LABELS, SETTINGS } from '@/lib/labels';
+
+import { useMatchCounts } from '../hooks/use-match-counts';
+import { useStartPractice } from '../hooks/use-start-practice';
+
+const COUNT_SEGMENTS = [5, 10, 20, 40].map((count) => ({ value: count, label: String(count) }));
+
+interface PracticeSetupProps {
+  title: string;
+  moduleId?: string;
+  /** The part of the bank that the student's choices narrow further. */
+  baseFilters: QuestionFilters;
+  /** Shown above the choices. */
+  children: ReactNode;
+}
+
+/** The screen on which a student picks a session's size, tiers and settings, and starts it. */
+export function PracticeSetup({ title, moduleId, baseFilters, children }: PracticeSetupProps) {
+  const startPractice = useStartPractice('replace');
+  const [requestedCount, setRequestedCount] = useState(10);
+  const [difficulties, setDifficulties] = useState<Difficulty[]>([]);
+  const [settings, setSettings] = useState<Setting[]>([]);
+
+  const filters = { ...baseFilters, difficulties, settings };
+  const { data: matches } = useMatchCounts(filters);
+  const count = Math.min(requestedCount, matches?.openCount ?? 0);
+
+  return (
+    <Screen
+      header={<Header title={title} />}
+      footer={
+        matches && (
+          <>
+            <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+              {count > 0
+                ? formatCount(matches.openCount, 'question matches', 'questions match')
+                : 'No questions match. Try fewer filters.'}
+            </Text>
+            <Button
+              label={count > 0 ? `Start ${formatCount(count, 'question')}` : 'Start'}
+              isDisabled={count === 0}
+              onPress={() =>
+                startPractice({
+                  title,
+                  moduleId,
+                  source: 'practice',
+                  questions: { filters, count },
+                })
+              }
+            />
+          </>
+        )
+      }
+    >
+      {children}
+      {matches && matches.lockedCount > 0 && (
+        <Banner
+          tone="primary"
+          icon={Lock}
+          message={`${formatCount(matches.lockedCount, 'more question')} with full access`}
+          action={{ label: 'Unlock', onPress: () => router.push('/paywall') }}
+        />
+      )}
+      <Section title="Questions">
+        <SegmentedControl
+          label="Questions"
+          segments={COUNT_SEGMENTS}
+          value={requestedCount}
+          onChange={setRequestedCount}
+        />
+      </Section>
+      <ChipFilter
+        title="Difficulty"
+        values={DIFFICULTIES}
+        labels={DIFFICULTY_LABELS}
+        selectedValues={difficulties}
+        onChange={setDifficulties}
+      />
+      <ChipFilter
+        title="Setting"
+        values={SETTINGS}
+        labels={SETTING_LABELS}
+        selectedValues={settings}
+        onChange={setSettings}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
+
+import type { Answer } from '@/api/types';
+import type { Database } from '@/db/connection';
+import { practiceSessions } from '@/db/schema/device-state';
+import {
+  type Choice,
+  readSessionAnswers,
+  saveAnswer,
+} from '@/features/questions/db/answer-queries';
+import { type Question, readQuestions } from '@/features/questions/db/question-queries';
+import { toggleItem } from '@/lib/arrays';
+
+type SessionRow = typeof practiceSessions.$inferSelect;
+
+export type NewPracticeSession = Pick<
+  typeof practiceSessions.$inferInsert,
+  'title' | 'source' | 'moduleId' | 'questionIds'
+>;
+
+export interface PracticeItem {
+  index: number;
+  question: Question;
+  answer: Answer | undefined;
+  isFlagged: boolean;
+}
+
+export interface PracticeSession extends SessionRow {
+  items: PracticeItem[];
+}
+
+export async function createPracticeSession(
+  tx: Database,
+  session: NewPracticeSession,
+): Promise<string> {
+  const id = randomUUID();
+  await tx.insert(practiceSessions).values({ ...session, id, flags: [], currentIndex: 0 });
+  return id;
+}
+
+async function readSessionRow(db: Database, sessionId: string): Promise<SessionRow | undefined> {
+  const [row] = await db.select().from(practiceSessions).where(eq(practiceSessions.id, sessionId));
+  return row;
+}
+
+export async function readPracticeSession(
+  db: Database,
+  sessionId: string,
+): Promise<PracticeSession | null> {
+  const row = await readSessionRow(db, sessionId);
+  if (!row) return null;
+
+  const questions = await readQuestions(db, row.questionIds);
+  const answersByQuestionId = await readSessionAnswers(db, sessionId);
+  const items = questions.map((question, index) => ({
+    index,
+    question,
+    answer: answersByQuestionId.get(question.id),
+    isFlagged: row.flags.includes(question.id),
+  }));
+  return { ...row, items };
+}
+
+/** Returns the most recently created session if it is partly answered, and null otherwise. */
+export async function readUnfinishedSession(db: Database) {
+  const [row] = await db
+    .select()
+    .from(practiceSessions)
+    .orderBy(desc(sql`rowid`))
+    .limit(1);
+  if (!row) return null;
+
+  const answeredCount = (await readSessionAnswers(db, row.id)).size;
+  return answeredCount > 0 && answeredCount < row.questionIds.length
+    ? { ...row, answeredCount }
+    : null;
+}
+
+/** Keeps the first choice only: a practice question cannot be answered twice in one session. */
+export async function savePracticeAnswer(
+  tx: Database,
+  choice: Choice & { sessionId: string },
+): Promise<void> {
+  const answersByQuestionId = await readSessionAnswers(tx, choice.sessionId);
+  if (!answersByQuestionId.has(choice.question.id)) await saveAnswer(tx, choice);
+}
+
+export async function togglePracticeFlag(
+  tx: Database,
+  { sessionId, questionId }: { sessionId: string; questionId: string },
+): Promise<void> {
+  const flags = toggleItem((await readSessionRow(tx, sessionId))?.flags ?? [], questionId);
+  await tx.update(practiceSessions).set({ flags }).where(eq(practiceSessions.id, sessionId));
+}
+
+export async function saveCurrentIndex(
+  tx: Database,
+  { sessionId, currentIndex }: { sessionId: string; currentIndex: number },
+): Promise<void> {
+  await tx.update(practiceSessions).set({ currentIndex }).where(eq(practiceSessions.id, sessionId));
+}

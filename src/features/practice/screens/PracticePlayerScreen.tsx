@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { Header } from '@/components/navigation/Header';
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { FlagButton } from '@/features/questions/components/FlagButton';
+import { QuestionView } from '@/features/questions/components/QuestionView';
+import { goBack } from '@/lib/navigation';
+import { useLocalMutation } from '@/store/local-data-hooks';
+
+import { LockedNextButton } from '../components/LockedNextButton';
+import { PracticeSessionLoader } from '../components/PracticeSessionLoader';
+import {
+  type PracticeSession,
+  saveCurrentIndex,
+  savePracticeAnswer,
+  togglePracticeFlag,
+} from '../db/practice-sessions';
+
+export function PracticePlayerScreen() {
+  return (
+    <PracticeSessionLoader>
+      {(session) => <PracticePlayer session={session} />}
+    </PracticeSessionLoader>
+  );
+}
+
+function PracticePlayer({ session }: { session: PracticeSession }) {
+  const { id: sessionId, source, moduleId, items, currentIndex } = session;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const saveChoice = useLocalMutation(savePracticeAnswer);
+  const toggleFlag = useLocalMutation(togglePracticeFlag);
+  const moveToIndex = useLocalMutation(saveCurrentIndex);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const item = items[currentIndex];
+  if (!item) return <NotFoundScreen />;
+
+  const { question, answer, isFlagged } = item;
+  const isLast = currentIndex === items.length - 1;
+  const answeredCount = items.filter((other) => other.answer).length;
+  const openResults = () => router.replace(`/practice/${sessionId}/results`);
+
+  function leavePlayer() {
+    if (answeredCount === 0) goBack();
+    else if (answeredCount === items.length) openResults();
+    else setIsLeaving(true);
+  }
+
+  const footer = isLast ? (
+    <>
+      {moduleId !== null && <LockedNextButton moduleId={moduleId} />}
+      <Button label="See results" onPress={openResults} />
+    </>
+  ) : (
+    <Button
+      label="Next question"
+      onPress={() => moveToIndex.mutate({ sessionId, currentIndex: currentIndex + 1 })}
+    />
+  );
+
+  return (
+    <Screen
+      scrollViewRef={scrollViewRef}
+      header={
+        <Header
+          variant="close"
+          title={`${currentIndex + 1} of ${items.length}`}
+          progress={(currentIndex + 1) / items.length}
+          onLeave={leavePlayer}
+          actions={
+            <FlagButton
+              isFlagged={isFlagged}
+              onPress={() => toggleFlag.mutate({ sessionId, questionId: question.id })}
+            />
+          }
+        />
+      }
+      footer={answer && footer}
+    >
+      <QuestionView
+        key={question.id}
+        question={question}
+        answer={answer}
+        scrollViewRef={scrollViewRef}
+        onChoose={(chosenIndex) => saveChoice.mutate({ question, chosenIndex, sessionId, source })}
+      />
+      {isLeaving && (
+        <Sheet title="Take a break?" onClose={() => setIsLeaving(false)}>
+          <Text color="textMuted">
+            You’ve answered {answeredCount} of {items.length}, and every answer is saved.
+          </Text>
+          <Button label="Continue later" onPress={goBack} />
+          <Button label="See results so far" variant="secondary" onPress={openResults} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
+
+import type { Question } from '../db/question-queries';
+import { splitParagraphs } from '../utils/stem';
+
+interface RationaleProps {
+  question: Question;
+  /** Undefined if the question was not answered. */
+  isCorrect?: boolean;
+}
+
+export function Rationale({ question, isCorrect }: RationaleProps) {
+  return (
+    <Animated.View entering={FadeInDown.duration(200)}>
+      <Card style={styles.card}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading">
+            Rationale
+          </Text>
+          {isCorrect === true && <Badge tone="success" icon={Check} label="Correct" />}
+          {isCorrect === false && <Badge tone="danger" icon={X} label="Incorrect" />}
+          {isCorrect === undefined && <Badge label="Not answered" />}
+        </View>
+        {splitParagraphs(question.rationale).map((paragraph, index) => (
+          <Text key={index}>{paragraph}</Text>
+        ))}
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,26 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import { isInList } from '@/db/bulk-sql';
+import type { Database } from '@/db/connection';
+import { modules, questionBodies, questions, questionTexts } from '@/db/schema/content';
+
+/** Returns the downloaded questions among `ids`, retired ones too, in the order of `ids`. */
+export async function readQuestions(db: Database, ids: string[]) {
+  const rows = await db
+    .select({
+      ...getTableColumns(questionBodies),
+      ...getTableColumns(questions),
+      stem: questionTexts.stem,
+      moduleName: modules.name,
+    })
+    .from(questions)
+    .innerJoin(questionBodies, eq(questionBodies.id, questions.id))
+    .innerJoin(questionTexts, eq(questionTexts.id, questions.id))
+    .innerJoin(modules, eq(modules.id, questions.moduleId))
+    .where(isInList(questions.id, ids));
+
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => rowsById.get(id) ?? []);
+}
+
+export type Question = Awaited<ReturnType<typeof readQuestions>>[number];

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import type { Profile } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { DailyGoalField } from '@/features/profile/components/DailyGoalField';
+import { ExamDatePicker } from '@/features/profile/components/ExamDatePicker';
+import { TrackPicker } from '@/features/profile/components/TrackPicker';
+import type { ProfileChanges } from '@/features/profile/db/profile-queries';
+import { parseDailyGoal } from '@/features/profile/utils/daily-goal';
+
+interface StudyPlanSheetProps {
+  profile: Profile;
+  onSave: (changes: ProfileChanges) => void;
+  onClose: () => void;
+}
+
+export function TrackSheet({ profile, onSave, onClose }: StudyPlanSheetProps) {
+  return (
+    <Sheet title="Your exam" onClose={onClose}>
+      <TrackPicker value={profile.track} onChange={(track) => onSave({ track })} />
+    </Sheet>
+  );
+}
+
+export function ExamDateSheet({ profile, onSave, onClose }: StudyPlanSheetProps) {
+  const [examDate, setExamDate] = useState(profile.examDate);
+
+  return (
+    <Sheet title="When is your exam?" onClose={onClose}>
+      <ExamDatePicker value={examDate} onChange={setExamDate} />
+      <Button label="Save" onPress={() => onSave({ examDate })} />
+    </Sheet>
+  );
+}
+
+export function DailyGoalSheet({ profile, onSave, onClose }: StudyPlanSheetProps) {
+  const [goalText, setGoalText] = useState(String(profile.dailyGoal));
+  const dailyGoal = parseDailyGoal(goalText);
+
+  function saveGoal() {
+    if (dailyGoal !== null) onSave({ dailyGoal });
+  }
+
+  return (
+    <Sheet title="Daily goal" height={360} onClose={onClose}>
+      <DailyGoalField isInSheet value={goalText} onChangeText={setGoalText} />
+      <Button label="Save" isDisabled={dailyGoal === null} onPress={saveGoal} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { CrashScreen } from '@/components/navigation/CrashScreen';
+import { LoadingScreen } from '@/components/navigation/LoadingScreen';
+import { useProfileQuery } from '@/features/profile/hooks/use-profile';
+import { FirstSyncScreen } from '@/features/profile/screens/FirstSyncScreen';
+import { useSyncTriggers } from '@/features/sync/hooks/use-sync-triggers';
+import { useRuntime } from '@/store/runtime-context';
+
+import { AccountProvider } from './AccountProvider';
+import { ExamMonitor } from './ExamMonitor';
+import { ProgressMonitor } from './ProgressMonitor';
+import { ReminderMonitor } from './ReminderMonitor';
+
+export function AccountLayout() {
+  const userId = useStore(useRuntime().sessionStore, (state) => state.session?.userId);
+  if (!userId) return null;
+
+  return (
+    <AccountProvider key={userId} userId={userId}>
+      <BottomSheetModalProvider>
+        <AccountNavigator />
+      </BottomSheetModalProvider>
+    </AccountProvider>
+  );
+}
+
+function AccountNavigator() {
+  const profileQuery = useProfileQuery();
+  useSyncTriggers();
+
+  if (profileQuery.isPending) return <LoadingScreen />;
+  if (profileQuery.isLoadingError) return <CrashScreen retry={profileQuery.refetch} />;
+  if (!profileQuery.data) return <FirstSyncScreen />;
+
+  const isOnboarded = profileQuery.data.onboardedAt !== null;
+  return (
+    <>
+      {' '}
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <ExamMonitor />
+      <ProgressMonitor />
+      <ReminderMonitor />
+    </>
+  );
+}

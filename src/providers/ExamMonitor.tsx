@@ -1,0 +1,3 @@
+export function ExamMonitor() {
+  return null;
+}

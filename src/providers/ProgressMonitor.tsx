@@ -1,0 +1,3 @@
+export function ProgressMonitor() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderMonitor() {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { createStore } from 'zustand';
+
+import type { Session } from '@/api/types';
+import type { SecureStorage } from '@/services/app-services';
+
+const STORAGE_KEY = 'eupnea.session';
+
+type SessionEndReason = 'signedOut' | 'expired';
+
+interface SessionState {
+  /** False until the stored session has been read. */
+  isRestored: boolean;
+  session: Session | null;
+  endReason: SessionEndReason | null;
+  restoreSession: () => Promise<void>;
+  saveSession: (session: Session) => Promise<void>;
+  endSession: (reason: SessionEndReason) => Promise<void>;
+}
+
+export function createSessionStore(storage: SecureStorage) {
+  return createStore<SessionState>((set) => ({
+    isRestored: false,
+    session: null,
+    endReason: null,
+
+    async restoreSession() {
+      try {
+        set({ session: JSON.parse((await storage.getItem(STORAGE_KEY)) ?? 'null') });
+      } finally {
+        // An unreadable keychain entry leads to sign-in, not to a splash screen that never ends.
+        set({ isRestored: true });
+      }
+    },
+
+    async saveSession(session) {
+      await storage.setItem(STORAGE_KEY, JSON.stringify(session));
+      set({ session, endReason: null });
+    },
+
+    async endSession(endReason) {
+      set({ session: null, endReason });
+      await storage.deleteItem(STORAGE_KEY);
+    },
+  }));
+}
+
+export type SessionStore = ReturnType<typeof createSessionStore>;

@@ -38,7 +38,6 @@ function AccountNavigator() {
   const isOnboarded = profileQuery.data.onboardedAt !== null;
   return (
     <>
-      {' '}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />

@@ -1,0 +1,34 @@
+import { countDistinct, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import { countWhere } from '@/db/aggregates';
+import type { Database } from '@/db/connection';
+import { answers, examSessions } from '@/db/schema/records';
+import { isScoredAnswer } from '@/db/scored-answers';
+
+/** Returns the exams that meet `condition`, newest first, with the counts of their answers. */
+export function readExamSummaries(db: Database, condition?: SQL) {
+  return db
+    .select({
+      id: examSessions.id,
+      status: examSessions.status,
+      track: examSessions.track,
+      length: examSessions.length,
+      scorePct: examSessions.scorePct,
+      startedAt: examSessions.startedAt,
+      endsAt: examSessions.endsAt,
+      answeredCount: countDistinct(answers.questionId),
+      correctCount: countWhere(sql`${answers.correct} and ${isScoredAnswer}`),
+    })
+    .from(examSessions)
+    .leftJoin(answers, eq(answers.sessionId, examSessions.id))
+    .where(condition)
+    .groupBy(examSessions.id)
+    .orderBy(desc(examSessions.startedAt), examSessions.id);
+}
+
+export type ExamSummary = Awaited<ReturnType<typeof readExamSummaries>>[number];
+
+export async function readExamInProgress(db: Database): Promise<ExamSummary | null> {
+  const [exam] = await readExamSummaries(db, eq(examSessions.status, 'inProgress'));
+  return exam ?? null;
+}

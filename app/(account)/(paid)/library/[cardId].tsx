@@ -1,0 +1,1 @@
+export { ReferenceCardScreen as default } from '@/features/library/screens/ReferenceCardScreen';

@@ -3,18 +3,32 @@ import Lock from 'lucide-react-native/icons/lock';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAccess } from '@/features/billing/hooks/use-access';
-import { useModuleProgress } from '@/features/progress/hooks/use-module-progress';
+import { useQuestionScope } from '@/features/billing/hooks/use-access';
 import { formatCount } from '@/lib/format';
+import { useLocalQuery } from '@/store/local-data-hooks';
 
-/** Offers the module's next, locked question once all of its free ones are answered. */
-export function LockedNextButton({ moduleId }: { moduleId: string }) {
-  const { hasFullAccess } = useAccess();
-  const progress = useModuleProgress().data?.find(({ id }) => id === moduleId);
-  if (hasFullAccess || !progress) return null;
+import type { PracticeItem } from '../db/practice-sessions';
+import { readCandidates } from '../db/question-pool';
+import { useMatchCounts } from '../hooks/use-match-counts';
 
-  const lockedCount = progress.questionCount - progress.openCount;
-  if (lockedCount === 0 || progress.answeredCount < progress.openCount) return null;
+/**
+ * Offers the module's next, locked question once all of its free ones are answered. It is disabled,
+ * not absent, until `item` is answered, so that the answer does not change the footer's height.
+ */
+export function LockedNextButton({ moduleId, item }: { moduleId: string; item: PracticeItem }) {
+  const scope = useQuestionScope();
+  const filters = { moduleIds: [moduleId] };
+  const lockedCount = useMatchCounts(filters).data?.lockedCount ?? 0;
+  const { data: candidates } = useLocalQuery(
+    ['candidates', scope, filters],
+    (db) => readCandidates(db, scope, filters),
+    { enabled: lockedCount > 0 },
+  );
+
+  const areOthersAnswered = candidates?.every(
+    ({ id, lastAnsweredAt }) => id === item.question.id || lastAnsweredAt !== null,
+  );
+  if (lockedCount === 0 || !areOthersAnswered) return null;
 
   return (
     <>
@@ -25,6 +39,7 @@ export function LockedNextButton({ moduleId }: { moduleId: string }) {
         label="Unlock next question"
         variant="secondary"
         icon={Lock}
+        isDisabled={!item.answer}
         onPress={() => router.push('/paywall')}
       />
     </>

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { QuestionActions } from '@/features/questions/components/QuestionActions';
 import { QuestionView } from '@/features/questions/components/QuestionView';
 
 import { PracticeSessionLoader } from '../components/PracticeSessionLoader';
@@ -18,7 +19,14 @@ export function PracticeItemScreen() {
         if (!item?.answer) return <NotFoundScreen />;
 
         return (
-          <Screen header={<Header title={`Question ${item.index + 1}`} />}>
+          <Screen
+            header={
+              <Header
+                title={`Question ${item.index + 1}`}
+                actions={<QuestionActions questionId={item.question.id} />}
+              />
+            }
+          >
             <QuestionView question={item.question} answer={item.answer} />
           </Screen>
         );

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FlagButton } from '@/features/questions/components/FlagButton';
+import { QuestionActions } from '@/features/questions/components/QuestionActions';
 import { QuestionView } from '@/features/questions/components/QuestionView';
 import { goBack } from '@/lib/navigation';
 import { useLocalMutation } from '@/store/local-data-hooks';
@@ -52,14 +53,17 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
     else setIsLeaving(true);
   }
 
+  // The footer is present before the answer too. Otherwise its button and an option would occupy the
+  // same position in turn, and a double tap would press both.
   const footer = isLast ? (
     <>
-      {moduleId !== null && <LockedNextButton moduleId={moduleId} />}
-      <Button label="See results" onPress={openResults} />
+      {moduleId !== null && <LockedNextButton moduleId={moduleId} item={item} />}
+      <Button label="See results" isDisabled={!answer} onPress={openResults} />
     </>
   ) : (
     <Button
       label="Next question"
+      isDisabled={!answer}
       onPress={() => moveToIndex.mutate({ sessionId, currentIndex: currentIndex + 1 })}
     />
   );
@@ -74,14 +78,17 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
           progress={(currentIndex + 1) / items.length}
           onLeave={leavePlayer}
           actions={
-            <FlagButton
-              isFlagged={isFlagged}
-              onPress={() => toggleFlag.mutate({ sessionId, questionId: question.id })}
-            />
+            <>
+              <FlagButton
+                isFlagged={isFlagged}
+                onPress={() => toggleFlag.mutate({ sessionId, questionId: question.id })}
+              />
+              <QuestionActions questionId={question.id} />
+            </>
           }
         />
       }
-      footer={answer && footer}
+      footer={footer}
     >
       <QuestionView
         key={question.id}

@@ -11,6 +11,7 @@ import { createServerBilling } from '@/services/server-billing';
 import { createSessionStore } from '@/store/session-store';
 
 import { SESSION } from './factories';
+import { createMemoryNotifications } from './memory-notifications';
 import { createMemorySecureStorage } from './memory-secure-storage';
 import { createMemorySqliteDriver } from './memory-sqlite-driver';
 import { createStubConnection, type StubHandlers } from './stub-api';
@@ -59,6 +60,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const services: AppServices = {
     ...connection,
     createBilling: createServerBilling,
+    notifications: createMemoryNotifications(),
     secureStorage: createMemorySecureStorage(),
     sqlite: createMemorySqliteDriver(),
     DateTimePicker: StubDateTimePicker,

@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
 
+import { createPreviewNotifications } from './preview-notifications';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
 /** Stand-ins for what a browser lacks. */
@@ -11,6 +12,7 @@ export function createPreviewServices(): Partial<AppServices> {
 
   return {
     DateTimePicker: PreviewDateTimePicker,
+    notifications: createPreviewNotifications(),
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

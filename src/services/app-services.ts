@@ -4,6 +4,7 @@ import type { ApiClient, ApiConnection } from '@/api/client';
 import type { SqliteDriver } from '@/db/connection';
 
 import type { Billing } from './billing';
+import type { Notifications } from './notifications';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -22,6 +23,7 @@ export interface DateTimePickerProps {
 /** What an entry point hands to the app: only the parts that differ between entry points. */
 export interface AppServices extends ApiConnection {
   createBilling: (api: ApiClient) => Billing;
+  notifications: Notifications;
   secureStorage: SecureStorage;
   sqlite: SqliteDriver;
   DateTimePicker: ComponentType<DateTimePickerProps>;

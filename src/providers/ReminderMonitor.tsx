@@ -1,3 +1,22 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { usePermissionRefresh } from '@/features/reminders/hooks/use-notification-permission';
+import { useReminderSchedule } from '@/features/reminders/hooks/use-reminder-schedule';
+import { useRuntime } from '@/store/runtime-context';
+
+function openHome(): void {
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
+}
+
 export function ReminderMonitor() {
+  const { notifications } = useRuntime().services;
+  usePermissionRefresh();
+  useReminderSchedule();
+
+  // A tap that launches the app needs no handling, because a launch starts on Home.
+  useEffect(() => notifications.startListening(openHome), [notifications]);
+
   return null;
 }

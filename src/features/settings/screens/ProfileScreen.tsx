@@ -1,5 +1,6 @@
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
+import { RemindersSection } from '@/features/reminders/components/RemindersSection';
 
 import { AccountSection } from '../components/AccountSection';
 import { PlanCard } from '../components/PlanCard';
@@ -10,6 +11,7 @@ export function ProfileScreen() {
     <Screen header={<Header variant="tab" title="Profile" />}>
       <PlanCard />
       <StudyPlanSection />
+      <RemindersSection />
       <AccountSection />
     </Screen>
   );

@@ -9,15 +9,20 @@ import type { Database } from './connection';
 import { syncQueue } from './schema/device-state';
 import * as tables from './schema/records';
 
-type RecordsByKind = { [Kind in RecordKind]: RecordPage[Kind][number] } & { profile: Profile };
+export type RecordsByKind = { [Kind in RecordKind]: RecordPage[Kind][number] } & {
+  profile: Profile;
+};
 
 export type SyncedKind = keyof RecordsByKind;
 
 interface SyncedTable {
   table: SQLiteTable;
   keyColumn: SQLiteColumn;
-  /** When the server's copy replaces the local one. It wins a tie, so that devices converge. */
-  serverWinsCondition?: SQL;
+  /**
+   * When an incoming copy replaces the stored one. It holds for a tie, so that devices converge on
+   * the server's copy. An append-only table has none.
+   */
+  replaceCondition?: SQL;
 }
 
 function defineAppendOnly(table: SQLiteTable, keyColumn: SQLiteColumn): SyncedTable {
@@ -27,9 +32,9 @@ function defineAppendOnly(table: SQLiteTable, keyColumn: SQLiteColumn): SyncedTa
 function defineLatestWins(
   table: SQLiteTable,
   keyColumn: SQLiteColumn,
-  serverWinsCondition = sql`excluded.updated_at >= updated_at`,
+  replaceCondition = sql`excluded.updated_at >= updated_at`,
 ): SyncedTable {
-  return { table, keyColumn, serverWinsCondition };
+  return { table, keyColumn, replaceCondition };
 }
 
 function rankExamStatus(status: SQLWrapper): SQL {
@@ -59,18 +64,21 @@ export const RECORD_KINDS = Object.keys(syncedTables).filter(
   (kind): kind is RecordKind => kind !== 'profile',
 );
 
-/** Stores a local change and its queue entry in one transaction. */
+/**
+ * Stores a local change and its queue entry in one transaction. A change that the server would
+ * ignore, such as reopening a finished exam, is ignored here too: no later pull would undo it.
+ */
 export async function saveRecord<Kind extends SyncedKind>(
   db: Database,
   kind: Kind,
   record: RecordsByKind[Kind],
 ): Promise<void> {
-  const { table, keyColumn } = syncedTables[kind];
+  const { table, keyColumn, replaceCondition = sql`false` } = syncedTables[kind];
   const row: Record<string, unknown> = record;
   const recordKey = String(row[keyColumn.name] ?? SINGLETON_ID);
 
   await db.transaction(async (tx) => {
-    await upsertRows(tx, table, [row]);
+    await upsertRows(tx, table, [row], replaceCondition);
     // The entry gets a new id, so that a push already under way does not confirm this change.
     await tx
       .delete(syncQueue)
@@ -85,6 +93,6 @@ export async function mergeServerRecords<Kind extends SyncedKind>(
   kind: Kind,
   records: RecordsByKind[Kind][],
 ): Promise<void> {
-  const { table, serverWinsCondition } = syncedTables[kind];
-  await upsertRows(db, table, records, serverWinsCondition);
+  const { table, replaceCondition } = syncedTables[kind];
+  await upsertRows(db, table, records, replaceCondition);
 }

@@ -1,6 +1,6 @@
 import { createPublicClient } from '@/api/client';
 import type { Database } from '@/db/connection';
-import { answers, examSessions, notes } from '@/db/schema/records';
+import { answers, examSessions, milestones, notes, profiles } from '@/db/schema/records';
 import { saveRecord } from '@/db/synced-records';
 import {
   buildAnswer,
@@ -36,6 +36,25 @@ async function runSync(handlers: StubHandlers = {}) {
   return (route: string) =>
     connection.requests.filter((request) => request.route === route).map(({ body }) => body);
 }
+
+describe('a local write', () => {
+  it('does not reopen a submitted exam', async () => {
+    const exam = buildExamSession({ status: 'submitted', updatedAt: EARLIER });
+    await saveRecord(db, 'examSessions', exam);
+
+    await saveRecord(db, 'examSessions', { ...exam, status: 'inProgress', updatedAt: LATER });
+
+    expect(await db.select().from(examSessions)).toMatchObject([{ status: 'submitted' }]);
+  });
+
+  it('does not change an append-only record', async () => {
+    await saveRecord(db, 'milestones', { code: 'first-exam', earnedAt: EARLIER });
+
+    await saveRecord(db, 'milestones', { code: 'first-exam', earnedAt: LATER });
+
+    expect(await db.select().from(milestones)).toMatchObject([{ earnedAt: EARLIER }]);
+  });
+});
 
 describe('push', () => {
   it('sends a saved record', async () => {
@@ -119,6 +138,17 @@ describe('push', () => {
 });
 
 describe('pull', () => {
+  it('replaces a rejected profile with a newer one from the server', async () => {
+    await saveRecord(db, 'profile', buildProfile());
+
+    await runSync({
+      'PUT /profile': () => new ErrorResponse(400, 'invalid_request'),
+      'GET /profile': () => buildProfile({ dailyGoal: 45, updatedAt: LATER }),
+    });
+
+    expect(await db.select().from(profiles)).toMatchObject([{ dailyGoal: 45 }]);
+  });
+
   it('follows the cursor through every page', async () => {
     const pagesByQuery: Record<string, object> = {
       'since=0': buildRecordPage({ revision: 7, hasMore: true, answers: [buildAnswer()] }),

@@ -11,18 +11,21 @@ import {
   readQueuePage,
 } from '../db/sync-queue';
 
+async function pullProfile(db: Database, api: ApiClient): Promise<void> {
+  await mergeServerRecords(db, 'profile', [getResponseData(await api.GET('/profile'))]);
+}
+
 async function syncProfile(db: Database, api: ApiClient): Promise<void> {
   const queued = await readQueuedProfile(db);
-  const result = queued
-    ? await api.PUT('/profile', { body: queued.profile })
-    : await api.GET('/profile');
+  if (!queued) return pullProfile(db, api);
 
-  if (queued && result.error?.code === 'invalid_request') {
+  const result = await api.PUT('/profile', { body: queued.profile });
+  if (result.error?.code === 'invalid_request') {
     await markEntryRejected(db, queued.entryId, result.error.message);
-    return;
+    return pullProfile(db, api);
   }
   await mergeServerRecords(db, 'profile', [getResponseData(result)]);
-  if (queued) await deleteQueueEntries(db, [queued.entryId]);
+  await deleteQueueEntries(db, [queued.entryId]);
 }
 
 /** Pushes one page, and returns the id of its last entry, or undefined if the queue has no more. */

@@ -1,12 +1,25 @@
 import { once } from 'node:events';
 
+import { PHONE_CONTEXT_OPTIONS } from './browser';
 import { spawnServer } from '../../dev/spawn-server';
+
+const INBOX_LINE_PATTERN = /^Mail inbox: (\S+)/;
 
 /** Starts the real server on a scratch database that holds the content in `contentDirectory`. */
 export async function startScratchServer(contentDirectory: string) {
   const { apiUrl, child } = await spawnServer({
     args: ['dev/serve-scratch-database.ts', contentDirectory],
-    environment: { PORT: '0', LOG_LEVEL: 'error' },
+    environment: {
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      // Magic links lead to this server and to the preview that the tests install.
+      REACT_NATIVE_PACKAGER_HOSTNAME: 'localhost',
+      EXPO_PORT: new URL(PHONE_CONTEXT_OPTIONS.baseURL).port,
+    },
+    onOutputLine(line) {
+      const inboxUrl = INBOX_LINE_PATTERN.exec(line)?.[1];
+      if (inboxUrl) process.env.TEST_INBOX_URL = inboxUrl;
+    },
   });
   // Playwright's workers inherit the environment of the global setup.
   process.env.TEST_API_URL = apiUrl;
@@ -21,4 +34,10 @@ export function getApiUrl(): string {
   if (!process.env.TEST_API_URL)
     throw new Error('TEST_API_URL is not set: call startScratchServer.');
   return process.env.TEST_API_URL;
+}
+
+export function getInboxUrl(): string {
+  if (!process.env.TEST_INBOX_URL)
+    throw new Error('TEST_INBOX_URL is not set: call startScratchServer.');
+  return process.env.TEST_INBOX_URL;
 }

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
+import { createLandingPageHandler, LANDING_PAGE_PATH } from './features/magic-link/landing-page.ts';
 import { ApiError } from './http/api-error.ts';
 import { handleError } from './http/error-handler.ts';
 import { createRequestLogger } from './http/request-logger.ts';
@@ -13,17 +14,20 @@ const MAX_BODY_SIZE = '4mb';
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.disable('etag');
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(compression());
+  app.use((_req, res, next) => {
+    // Responses depend on a token or a link code, and a device's HTTP cache outlives an account.
+    res.set('Cache-Control', 'no-store');
+    next();
+  });
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
+  app.get(LANDING_PAGE_PATH, createLandingPageHandler(dependencies.config.appLinks));
   for (const { operation, handleRequest } of routes) {
-    app[operation.method](operation.path, (req, res) => {
-      // Responses depend on the bearer token, and a device's HTTP cache outlives an account.
-      res.set('Cache-Control', 'no-store');
-      return handleRequest(dependencies, req, res);
-    });
+    app[operation.method](operation.path, (req, res) => handleRequest(dependencies, req, res));
   }
 
   app.use((req) => {

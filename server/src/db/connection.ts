@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -7,9 +8,25 @@ import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../lib/paths.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** The connection pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * Drizzle's own transaction does not release its pool client when BEGIN fails, so dropped
+ * connections would exhaust the pool.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+  return async (run, config) => {
+    const client = await pool.connect();
+    const db: Database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+    databasesByClient.set(client, db);
+    return db.transaction(run, config).finally(() => client.release());
+  };
+}
 
 export function connectDatabase(databaseUrl: string, logger: Logger) {
   const pool = new pg.Pool({
@@ -21,11 +38,20 @@ export function connectDatabase(databaseUrl: string, logger: Logger) {
     logger.warn({ err: error }, 'PostgreSQL connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  db.transaction = createTransactionRunner(pool);
+  return db;
 }
 
-export async function migrateDatabase(db: Database): Promise<void> {
-  await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+export type DatabasePool = ReturnType<typeof connectDatabase>;
+
+/** Drizzle's migrator takes no lock, so concurrent callers wait on an advisory lock. */
+export async function migrateDatabase(db: DatabasePool): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('eupnea migrations'))`);
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  });
 }
 
 /** Runs `read` on one snapshot, so that a cursor agrees with the rows returned beside it. */

@@ -4,10 +4,13 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_credentials: 401,
   invalid_token: 401,
+  invalid_link: 401,
   receipt_refused: 402,
+  magic_link_required: 403,
   not_found: 404,
   email_taken: 409,
   payload_too_large: 413,
+  rate_limited: 429,
   internal_error: 500,
   unavailable: 503,
 } as const;
@@ -20,9 +23,11 @@ export const errorSchema = z
 
 export class ApiError extends Error {
   readonly code: ErrorCode;
+  readonly headers: Record<string, string>;
 
-  constructor(code: ErrorCode, message: string) {
+  constructor(code: ErrorCode, message: string, headers: Record<string, string> = {}) {
     super(message);
     this.code = code;
+    this.headers = headers;
   }
 }

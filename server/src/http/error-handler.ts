@@ -24,7 +24,7 @@ function convertToApiError(error: unknown): ApiError {
 }
 
 export const handleError: ErrorRequestHandler = (error, _req, res, _next) => {
-  const { code, message } = convertToApiError(error);
+  const { code, message, headers } = convertToApiError(error);
   if (code === 'internal_error') res.err = error;
-  res.status(STATUS_BY_ERROR_CODE[code]).json({ code, message });
+  res.status(STATUS_BY_ERROR_CODE[code]).set(headers).json({ code, message });
 };

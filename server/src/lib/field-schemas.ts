@@ -15,12 +15,17 @@ export const MAX_CONTENT_ID_LENGTH = 100;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 const hasSupportedYear = (value: string) => SUPPORTED_YEAR_PATTERN.test(value);
 const YEAR_MESSAGE = 'Expected a year from 1900 to 2999';
+/** Nanosecond precision. ISO 8601 allows fractions longer than PostgreSQL can parse. */
+const MAX_TIMESTAMP_LENGTH = 30;
 
 export const contentIdSchema = z
   .string()
   .max(MAX_CONTENT_ID_LENGTH)
   .regex(CONTENT_ID_PATTERN, 'Expected lowercase letters and digits, joined by hyphens');
-export const timestampSchema = z.iso.datetime().refine(hasSupportedYear, YEAR_MESSAGE);
+export const timestampSchema = z.iso
+  .datetime()
+  .max(MAX_TIMESTAMP_LENGTH)
+  .refine(hasSupportedYear, YEAR_MESSAGE);
 export const calendarDateSchema = z.iso.date().refine(hasSupportedYear, YEAR_MESSAGE);
 export const cursorQuerySchema = z.object({
   since: z.coerce

@@ -9,13 +9,17 @@ import {
   dropDatabase,
   replaceDatabaseName,
 } from '../../dev/database-admin.ts';
+import { DEV_ENVIRONMENT } from '../../dev/dev-environment.ts';
 import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.ts';
 import { createApp } from '../../src/app.ts';
 import { parseConfig } from '../../src/config.ts';
 import { connectDatabase, migrateDatabase } from '../../src/db/connection.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { sessionSchema } from '../../src/features/auth/schemas.ts';
+import { magicLinkSessionSchema } from '../../src/features/magic-link/schemas.ts';
 import { createLogger } from '../../src/lib/logger.ts';
+import { createSmtpMailer } from '../../src/lib/mailer.ts';
+import { startTestInbox } from './test-inbox.ts';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -24,9 +28,19 @@ export function generateEmail(): string {
 }
 
 /** Builds the app on a scratch database that is dropped after the calling test file. */
-export async function createTestServer(overrides: Partial<Dependencies> = {}) {
+export async function createTestServer(
+  overrides: Partial<Dependencies> = {},
+  environment: Record<string, string | undefined> = {},
+) {
   const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `eupnea_test_${randomUUID()}`);
-  const config = parseConfig({ DATABASE_URL: databaseUrl, ACCESS_TOKEN_SECRET: 'x'.repeat(32) });
+  const inbox = await startTestInbox();
+  const config = parseConfig({
+    ...DEV_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: inbox.smtpUrl,
+    PUBLIC_URL: 'https://api.eupnea.test',
+    ...environment,
+  });
   const logger = createLogger('silent');
 
   await createDatabaseIfMissing(databaseUrl);
@@ -37,7 +51,15 @@ export async function createTestServer(overrides: Partial<Dependencies> = {}) {
   });
   await migrateDatabase(db);
 
-  const dependencies = { config, db, logger, receiptVerifier: fakeReceiptVerifier, ...overrides };
+  const mailer = createSmtpMailer(config);
+  const dependencies = {
+    config,
+    db,
+    logger,
+    mailer,
+    receiptVerifier: fakeReceiptVerifier,
+    ...overrides,
+  };
   const app = createApp(dependencies);
   const publicClient = supertest.agent(app);
 
@@ -57,5 +79,28 @@ export async function createTestServer(overrides: Partial<Dependencies> = {}) {
     return user;
   }
 
-  return { ...dependencies, app, publicClient, createClient, createFreeUser, createPaidUser };
+  /** Requests a magic link, and returns the code from the mail that arrives. */
+  async function requestLinkCode(email: string): Promise<string> {
+    await supertest(app).post('/auth/magic/request').send({ email }).expect(204);
+    return inbox.getLatestLink(email).searchParams.get('code') ?? '';
+  }
+
+  async function signInWithLink(email: string) {
+    const code = await requestLinkCode(email);
+    const response = await supertest(app).post('/auth/magic/verify').send({ code });
+    const session = magicLinkSessionSchema.parse(response.body);
+    return { ...session, email, client: createClient(session.accessToken) };
+  }
+
+  return {
+    ...dependencies,
+    app,
+    inbox,
+    publicClient,
+    createClient,
+    createFreeUser,
+    createPaidUser,
+    requestLinkCode,
+    signInWithLink,
+  };
 }

@@ -10,6 +10,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
     passwordHash: text(),
+    /** When a magic link first proved that the user reads this address. */
+    emailConfirmedAt: isoTimestamp(),
     /** The pull cursor. Each push increments it while holding this row's lock. */
     syncRevision: integer().notNull().default(0),
     createdAt: isoTimestamp()
@@ -51,6 +53,13 @@ export const refreshTokens = pgTable(
   },
   (table) => [index('refresh_tokens_session_id_index').on(table.sessionId)],
 );
+
+/** Keyed by address, not by user: the account may not exist until the link is used. */
+export const magicLinks = pgTable('magic_links', {
+  codeHash: text().primaryKey(),
+  email: text().notNull(),
+  expiresAt: isoTimestamp().notNull(),
+});
 
 export const profiles = pgTable('profiles', {
   userId: createUserIdColumn().primaryKey(),

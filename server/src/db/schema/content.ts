@@ -3,6 +3,7 @@ import {
   type AnyPgColumn,
   boolean,
   check,
+  foreignKey,
   integer,
   jsonb,
   pgTable,
@@ -66,6 +67,14 @@ export const modules = pgTable(
   ],
 );
 
+function createModuleKey(moduleId: AnyPgColumn) {
+  return foreignKey({
+    name: 'module_id_is_the_id_of_a_module',
+    columns: [moduleId],
+    foreignColumns: [modules.id],
+  });
+}
+
 export const referenceCards = pgTable(
   'reference_cards',
   {
@@ -90,9 +99,7 @@ export const questions = pgTable(
   'questions',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id),
+    moduleId: text().notNull(),
     stem: text().notNull(),
     options: text().array().notNull(),
     correctIndex: integer().notNull(),
@@ -109,11 +116,17 @@ export const questions = pgTable(
     tracks: trackEnum().array().notNull(),
     isFree: boolean().notNull().default(false),
     guideline: text(),
-    referenceCardId: text().references(() => referenceCards.id),
+    referenceCardId: text(),
     ...lifecycleColumns,
   },
   (table) => [
     check('id_is_lowercase_words_joined_by_hyphens', isContentId(table.id)),
+    createModuleKey(table.moduleId),
+    foreignKey({
+      name: 'reference_card_id_is_the_id_of_a_reference_card',
+      columns: [table.referenceCardId],
+      foreignColumns: [referenceCards.id],
+    }),
     check('stem_and_rationale_are_not_blank', areNotBlank(table.stem, table.rationale)),
     check(
       'options_are_4_to_6_texts_and_none_is_blank',
@@ -172,15 +185,14 @@ export const flashcards = pgTable(
   'flashcards',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id),
+    moduleId: text().notNull(),
     front: text().notNull(),
     back: text().notNull(),
     ...lifecycleColumns,
   },
   (table) => [
     check('id_is_lowercase_words_joined_by_hyphens', isContentId(table.id)),
+    createModuleKey(table.moduleId),
     check('front_and_back_are_not_blank', areNotBlank(table.front, table.back)),
   ],
 );

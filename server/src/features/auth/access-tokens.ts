@@ -11,15 +11,25 @@ import { ApiError } from '../../http/api-error.ts';
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
 const ALGORITHM = 'HS256';
 
-const payloadSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
+const payloadSchema = z.object({
+  sub: z.uuid(),
+  sid: z.uuid(),
+  canSetPassword: z.boolean().optional(),
+});
 
 export interface AccessClaims {
   userId: string;
   sessionId: string;
+  /** Set only in the token that a magic link yields. A refresh does not carry it over. */
+  canSetPassword?: boolean;
 }
 
 export function signAccessToken(config: Config, claims: AccessClaims): Promise<string> {
-  return new SignJWT({ sub: claims.userId, sid: claims.sessionId })
+  return new SignJWT({
+    sub: claims.userId,
+    sid: claims.sessionId,
+    canSetPassword: claims.canSetPassword,
+  })
     .setProtectedHeader({ alg: ALGORITHM })
     .setIssuedAt()
     .setExpirationTime(ACCESS_TOKEN_LIFETIME)
@@ -32,7 +42,9 @@ async function verifyAccessToken(config: Config, token: string): Promise<AccessC
       algorithms: [ALGORITHM],
     });
     const { data } = payloadSchema.safeParse(payload);
-    return data ? { userId: data.sub, sessionId: data.sid } : null;
+    return data
+      ? { userId: data.sub, sessionId: data.sid, canSetPassword: data.canSetPassword }
+      : null;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

@@ -1,22 +1,17 @@
 import { z } from 'zod';
 
-import type { Config } from '../../config.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { definePublicRoute } from '../../http/route.ts';
-import { signAccessToken } from './access-tokens.ts';
+import { getClientNetwork } from '../rate-limit/client-network.ts';
+import { consumeRateLimit, resetRateLimit } from '../rate-limit/rate-limits.ts';
 import {
   emailSchema,
   passwordSchema,
   refreshTokenRequestSchema,
   sessionSchema,
 } from './schemas.ts';
-import { createSession, revokeSession, rotateRefreshToken, type SessionGrant } from './sessions.ts';
-import { createUser, hashPassword, verifyCredentials } from './users.ts';
-
-async function buildSessionResponse(config: Config, grant: SessionGrant) {
-  const accessToken = await signAccessToken(config, grant);
-  return { userId: grant.userId, accessToken, refreshToken: grant.refreshToken };
-}
+import { buildSessionResponse, revokeSession, rotateRefreshToken } from './sessions.ts';
+import { logInWithPassword, signUpWithPassword } from './users.ts';
 
 const signUpRoute = definePublicRoute(
   {
@@ -26,14 +21,16 @@ const signUpRoute = definePublicRoute(
     summary: 'Create an account and sign in',
     request: z.object({ body: z.object({ email: emailSchema, password: passwordSchema }) }),
     response: sessionSchema,
-    errorCodes: ['email_taken'],
+    errorCodes: ['email_taken', 'rate_limited'],
   },
-  async ({ config, db, body }, res) => {
-    const passwordHash = await hashPassword(body.password);
-    const userId = await createUser(db, { email: body.email, passwordHash });
-    if (!userId) throw new ApiError('email_taken', 'An account with this email already exists.');
+  async (context, res) => {
+    const { config, db, body } = context;
+    await consumeRateLimit(context, 'signupsPerIp', getClientNetwork(res.req.ip));
 
-    res.json(await buildSessionResponse(config, await createSession(db, userId)));
+    const grant = await signUpWithPassword(db, body.email, body.password);
+    if (!grant) throw new ApiError('email_taken', 'An account with this email already exists.');
+
+    res.json(await buildSessionResponse(config, grant));
   },
 );
 
@@ -45,13 +42,22 @@ const logInRoute = definePublicRoute(
     summary: 'Sign in with an email and a password',
     request: z.object({ body: z.object({ email: emailSchema, password: z.string().max(1024) }) }),
     response: sessionSchema,
-    errorCodes: ['invalid_credentials'],
+    errorCodes: ['invalid_credentials', 'rate_limited'],
   },
-  async ({ config, db, body }, res) => {
-    const userId = await verifyCredentials(db, body.email, body.password);
-    if (!userId) throw new ApiError('invalid_credentials', 'The email or password is incorrect.');
+  async (context, res) => {
+    const { config, db, body } = context;
+    const network = getClientNetwork(res.req.ip);
+    const networkAndEmail = `${network} ${body.email}`;
+    await consumeRateLimit(context, 'loginsPerIp', network);
+    // In this order, one network can use only a fraction of the limit that all networks share.
+    await consumeRateLimit(context, 'loginsPerIpAndEmail', networkAndEmail);
+    await consumeRateLimit(context, 'loginsPerEmail', body.email);
 
-    res.json(await buildSessionResponse(config, await createSession(db, userId)));
+    const grant = await logInWithPassword(db, body.email, body.password);
+    if (!grant) throw new ApiError('invalid_credentials', 'The email or password is incorrect.');
+
+    await resetRateLimit(context, 'loginsPerIpAndEmail', networkAndEmail);
+    res.json(await buildSessionResponse(config, grant));
   },
 );
 

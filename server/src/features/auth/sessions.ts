@@ -2,15 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 
+import type { Config } from '../../config.ts';
 import type { Database } from '../../db/connection.ts';
 import { authSessions, refreshTokens } from '../../db/schema/accounts.ts';
-import type { AccessClaims } from './access-tokens.ts';
+import { type AccessClaims, signAccessToken } from './access-tokens.ts';
 import { generateToken, hashToken } from './opaque-tokens.ts';
 
 const REFRESH_TOKEN_LIFETIME = '180 days';
 
 export interface SessionGrant extends AccessClaims {
   refreshToken: string;
+}
+
+export async function buildSessionResponse(config: Config, grant: SessionGrant) {
+  const accessToken = await signAccessToken(config, grant);
+  return { userId: grant.userId, accessToken, refreshToken: grant.refreshToken };
 }
 
 async function issueRefreshToken(

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { profiles, users } from '../../db/schema/accounts.ts';
+import { createSession, type SessionGrant } from './sessions.ts';
 
 /** Keyboards differ in how they encode an accented letter. */
 const PASSWORD_NORMALIZATION_FORM = 'NFKC';
@@ -30,18 +31,37 @@ export function createUser(
   });
 }
 
-/** Returns the id of the user with these credentials, or null. */
-export async function verifyCredentials(
+/** Creates a user and a session, or returns null if `email` is already registered. */
+export async function signUpWithPassword(
   db: Database,
   email: string,
   password: string,
-): Promise<string | null> {
+): Promise<SessionGrant | null> {
+  const passwordHash = await hashPassword(password);
+  return db.transaction(async (tx) => {
+    const userId = await createUser(tx, { email, passwordHash });
+    return userId ? createSession(tx, userId) : null;
+  });
+}
+
+/** Creates a session for the user with these credentials, or returns null. */
+export async function logInWithPassword(
+  db: Database,
+  email: string,
+  password: string,
+): Promise<SessionGrant | null> {
   const [user] = await db.select().from(users).where(eq(users.email, email));
   if (!user?.passwordHash) {
     // Takes as long as a verification, so that timing does not reveal registered addresses.
     await hashPassword(password);
     return null;
   }
-  const isMatch = await verify(user.passwordHash, password.normalize(PASSWORD_NORMALIZATION_FORM));
-  return isMatch ? user.id : null;
+  const { id: userId, passwordHash } = user;
+  if (!(await verify(passwordHash, password.normalize(PASSWORD_NORMALIZATION_FORM)))) return null;
+
+  return db.transaction(async (tx) => {
+    // Read again under a lock: a password replaced during verification must not open a session.
+    const [lockedUser] = await tx.select().from(users).where(eq(users.id, userId)).for('share');
+    return lockedUser?.passwordHash === passwordHash ? createSession(tx, userId) : null;
+  });
 }

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const DAYS_PER_WEEK = 7;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -14,6 +15,11 @@ export function getLocalDate(instant: Date | number): string {
 
 export function addDays(calendarDate: string, dayCount: number): string {
   return dayjs(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}
+
+/** Returns `dayCount` consecutive calendar dates, from `startDate`. */
+export function listDates(startDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
@@ -35,4 +41,9 @@ export function formatShortDate(date: string): string {
 /** Formats a calendar date or a timestamp as "February 19, 2027". */
 export function formatLongDate(date: string): string {
   return dayjs(date).format('MMMM D, YYYY');
+}
+
+/** Formats a calendar date as "Friday, Feb 19". */
+export function formatWeekdayDate(calendarDate: string): string {
+  return dayjs(calendarDate).format('dddd, MMM D');
 }

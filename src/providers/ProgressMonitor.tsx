@@ -1,3 +1,13 @@
+import { useEffect } from 'react';
+
+import { CelebrationBanner } from '@/features/progress/components/CelebrationBanner';
+import { hideCelebration, useCelebrationStore } from '@/features/progress/hooks/use-celebration-store';
+
+/** Shows the current celebration above every signed-in screen, and discards it on sign-out. */
 export function ProgressMonitor() {
-  return null;
+  const celebration = useCelebrationStore((state) => state.celebration);
+
+  useEffect(() => hideCelebration, []);
+
+  return celebration && <CelebrationBanner celebration={celebration} onDismiss={hideCelebration} />;
 }

@@ -2,8 +2,11 @@ import { createAuthenticatedClient } from '@/api/authenticated-client';
 import { openUserDatabase } from '@/db/user-database';
 import { loadEntitlementStore, refreshEntitlement } from '@/features/billing/db/entitlement-cache';
 import { downloadContent } from '@/features/content/api/download-content';
+import { downloadChallenges } from '@/features/daily-challenge/api/download-challenges';
+import { createProgressTracker } from '@/features/progress/db/progress-tracker';
 import { syncRecords } from '@/features/sync/api/sync-records';
-import { createBackgroundTask } from '@/lib/background-task';
+import { type BackgroundTask, createBackgroundTask } from '@/lib/background-task';
+import { getLocalDate } from '@/lib/dates';
 import { createQueryClient } from '@/lib/query-client';
 import type { Account } from '@/store/account-context';
 import type { Runtime } from '@/store/runtime-context';
@@ -25,12 +28,26 @@ export async function openAccount(
     await queryClient.invalidateQueries();
   }
 
-  const recordSync = createBackgroundTask(() => syncRecords(db, api).finally(refreshQueries));
+  const progressTracker = await createProgressTracker({ db, entitlementStore }, () => {
+    recordSync.runSoon();
+    return refreshQueries();
+  });
+
+  const recordSync: BackgroundTask = createBackgroundTask(() =>
+    syncRecords(db, api).then(progressTracker.updateAfterSync).finally(refreshQueries),
+  );
+
+  // A task of its own, so that its failure is retried without failing the content download.
+  const challengeSync = createBackgroundTask(async () => {
+    const downloadedCount = await downloadChallenges(db, api, getLocalDate(new Date()));
+    if (downloadedCount > 0) await refreshQueries();
+  });
 
   const contentSync = createBackgroundTask(async (reportProgress) => {
     await refreshEntitlement({ db, entitlementStore }, billing);
     await downloadContent(db, api, reportProgress);
     await refreshQueries();
+    await Promise.all([challengeSync.runNow(), progressTracker.updateAfterSync()]);
   });
 
   return {
@@ -49,6 +66,7 @@ export async function openAccount(
 
     async runWrite(write) {
       const result = await db.transaction(write);
+      progressTracker.updateAfterWrite();
       recordSync.runSoon();
       await refreshQueries();
       return result;
@@ -57,6 +75,8 @@ export async function openAccount(
     async close() {
       recordSync.stop();
       contentSync.stop();
+      challengeSync.stop();
+      progressTracker.stop();
       await closeDatabase();
     },
   };

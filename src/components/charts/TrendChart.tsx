@@ -7,9 +7,10 @@ import { formatPercent } from '@/lib/format';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { findNearestPoint, layOutTrend, type TrendPoint } from './trend-layout';
+import { findNearestPoint, layOutTrend, type PlottedPoint, type TrendPoint } from './trend-layout';
 
 const HEIGHT = 104;
+const LEGEND_LINE_WIDTH = 17;
 
 interface TrendChartProps {
   title: string;
@@ -26,10 +27,9 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
 
   const { segments, passLineY } = layOutTrend(points, passLinePercent, { width, height: HEIGHT });
   const plottedPoints = segments.flat();
-  const markedPoint = findNearestPoint(plottedPoints, touchX ?? width);
-  const description = plottedPoints.map(
-    ({ label, percent }) => `${label}: ${formatPercent(percent)}`,
-  );
+  const touchedPoint = touchX === null ? undefined : findNearestPoint(plottedPoints, touchX);
+  const markedPoint = touchedPoint ?? plottedPoints.at(-1);
+  const passLineLabel = `Pass line ${passLinePercent}%`;
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) => setTouchX(nativeEvent.locationX);
 
   return (
@@ -37,42 +37,24 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
       <View
         accessible
         role="img"
-        aria-label={[title, ...description].join('. ')}
+        aria-label={[title, passLineLabel, ...plottedPoints.map(describePoint)].join('. ')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}
         onResponderMove={handleTouch}
+        // A scroll that starts on the chart selects nothing.
+        onResponderTerminate={() => setTouchX(null)}
         style={styles.plot}
       >
         <Svg width="100%" height={HEIGHT}>
-          {segments.map((segment, index) => {
-            const line = `M${segment.map(({ x, y }) => `${x} ${y}`).join('L')}`;
-            return (
-              <G key={index}>
-                <Path d={`${line}V${HEIGHT}H${segment[0]?.x}Z`} fill={colors.primarySoft} />
-                <Path
-                  d={line}
-                  fill="none"
-                  stroke={colors.primary}
-                  strokeWidth={2.5}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                />
-                {segment.length === 1 && (
-                  <Circle cx={segment[0]?.x} cy={segment[0]?.y} r={3} fill={colors.primary} />
-                )}
-              </G>
-            );
-          })}
+          {segments.map((segment, index) => (
+            <TrendSegment key={index} points={segment} />
+          ))}
           <Line x2={width} y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={colors.border} />
-          <Line
-            x2={width}
-            y1={passLineY}
-            y2={passLineY}
-            stroke={colors.textMuted}
-            strokeOpacity={0.6}
-            strokeDasharray="3 4"
-          />
+          <PassLine width={width} y={passLineY} />
+          {touchedPoint && (
+            <Line x1={touchedPoint.x} x2={touchedPoint.x} y2={HEIGHT} stroke={colors.borderStrong} />
+          )}
           {markedPoint && (
             <Circle
               cx={markedPoint.x}
@@ -89,14 +71,19 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
         <Text variant="caption" color="textMuted">
           {points[0]?.label}
         </Text>
-        {touchX !== null && markedPoint ? (
+        {touchedPoint ? (
           <Text variant="caption" color="primaryText" weight="bold">
-            {markedPoint.label}: {formatPercent(markedPoint.percent)}
+            {describePoint(touchedPoint)}
           </Text>
         ) : (
-          <Text variant="caption" color="textMuted">
-            - - Pass line {passLinePercent}%
-          </Text>
+          <View style={styles.legend}>
+            <Svg width={LEGEND_LINE_WIDTH} height={2}>
+              <PassLine width={LEGEND_LINE_WIDTH} y={1} />
+            </Svg>
+            <Text variant="caption" color="textMuted">
+              {passLineLabel}
+            </Text>
+          </View>
         )}
         <Text variant="caption" color="textMuted">
           {points.at(-1)?.label}
@@ -106,9 +93,43 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
   );
 }
 
+function describePoint({ label, percent }: PlottedPoint): string {
+  return `${label}: ${formatPercent(percent)}`;
+}
+
+function PassLine({ width, y }: { width: number; y: number }) {
+  const { colors } = useTheme();
+  return <Line x2={width} y1={y} y2={y} stroke={colors.textMuted} strokeDasharray="3 4" />;
+}
+
+/** A line over a filled area. A single point has no area, so it stands on a column. */
+function TrendSegment({ points }: { points: PlottedPoint[] }) {
+  const { colors } = useTheme();
+  const [first] = points;
+  if (!first) return null;
+
+  if (points.length === 1) {
+    return (
+      <G>
+        <Path d={`M${first.x} ${first.y}V${HEIGHT}`} stroke={colors.primarySoft} strokeWidth={8} />
+        <Circle cx={first.x} cy={first.y} r={4} fill={colors.primary} />
+      </G>
+    );
+  }
+
+  const line = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+  return (
+    <G strokeLinecap="round" strokeLinejoin="round">
+      <Path d={`${line}V${HEIGHT}H${first.x}Z`} fill={colors.primarySoft} />
+      <Path d={line} fill="none" stroke={colors.primary} strokeWidth={2.5} />
+    </G>
+  );
+}
+
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   plot: { height: HEIGHT, pointerEvents: 'box-only' },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   axis: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,7 +8,7 @@ export interface TrendPoint {
   percent: number | null;
 }
 
-interface PlottedPoint {
+export interface PlottedPoint {
   label: string;
   percent: number;
   x: number;

@@ -1,30 +1,47 @@
-import Zap from 'lucide-react-native/icons/zap';
-
-import { ChecklistIllustration } from '@/components/illustrations/ChecklistIllustration';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
-import { StatusMessage } from '@/components/ui/StatusMessage';
-import { ResumePracticeCard } from '@/features/practice/components/ResumePracticeCard';
-import { QUICK_10_REQUEST, useStartPractice } from '@/features/practice/hooks/use-start-practice';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { DailyChallengeRow } from '@/features/daily-challenge/components/DailyChallengeRow';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useClock } from '@/lib/use-clock';
 
+import { AccuracyTrendCard } from '../components/AccuracyTrendCard';
+import { MilestonesCard } from '../components/MilestonesCard';
+import { ReviewRow } from '../components/ReviewRow';
+import { StreakButton } from '../components/StreakButton';
+import { TodayHero } from '../components/TodayHero';
+import { UnfinishedPractice } from '../components/UnfinishedPractice';
+import { WeakestModulesCard } from '../components/WeakestModulesCard';
+import { useDashboard } from '../hooks/use-dashboard';
 import { getGreeting } from '../utils/greeting';
 
 export function HomeScreen() {
   const greeting = useClock(getGreeting);
-  const startPractice = useStartPractice();
+  const query = useDashboard();
+
+  if (!query.isSuccess) {
+    return (
+      <Screen header={<Header variant="tab" title={greeting} />}>
+        <QueryFallback query={query} blockHeights={[200, 128, 190, 160]} />
+      </Screen>
+    );
+  }
+  const { today, plan, goal, streak, trend, weakestModules, milestones } = query.data;
+  const hasStudied = streak.longest > 0;
 
   return (
-    <Screen header={<Header variant="tab" title={greeting} />}>
+    <Screen header={<Header variant="tab" title={greeting} accessory={<StreakButton streak={streak} />} />}>
       <SyncBanner />
-      <ResumePracticeCard />
-      <StatusMessage
-        illustration={<ChecklistIllustration />}
-        title="Ready when you are"
-        message="Answer your first question to see trends."
-        action={{ label: 'Quick 10', icon: Zap, onPress: () => startPractice(QUICK_10_REQUEST) }}
-      />
+      <TodayHero goal={goal} plan={plan} today={today} />
+      <UnfinishedPractice />
+      <ListGroup>
+        <DailyChallengeRow />
+        <ReviewRow />
+      </ListGroup>
+      <AccuracyTrendCard trend={trend} hasStudied={hasStudied} />
+      {hasStudied && <WeakestModulesCard modules={weakestModules} />}
+      <MilestonesCard milestones={milestones} />
     </Screen>
   );
 }

@@ -39,6 +39,22 @@ export async function createPracticeSession(
   return id;
 }
 
+/** Creates the session `id` if it is missing, and moves it to its first unanswered question. */
+export async function resumePracticeSession(
+  tx: Database,
+  session: NewPracticeSession & { id: string },
+): Promise<void> {
+  const { id, questionIds } = session;
+  const answersByQuestionId = await readSessionAnswers(tx, id);
+  const unansweredIndex = questionIds.findIndex((questionId) => !answersByQuestionId.has(questionId));
+  const currentIndex = Math.max(0, unansweredIndex);
+
+  await tx
+    .insert(practiceSessions)
+    .values({ ...session, flags: [], currentIndex })
+    .onConflictDoUpdate({ target: practiceSessions.id, set: { questionIds, currentIndex } });
+}
+
 async function readSessionRow(db: Database, sessionId: string): Promise<SessionRow | undefined> {
   const [row] = await db.select().from(practiceSessions).where(eq(practiceSessions.id, sessionId));
   return row;

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useReviewCounts } from '@/features/review/hooks/use-review-counts';
+import { formatInteger } from '@/lib/format';
+
+export function ReviewRow() {
+  const { missedCount = 0, bookmarkedCount = 0 } = useReviewCounts().data ?? {};
+
+  return (
+    <ListRow
+      icon={RotateCcw}
+      title="Review"
+      subtitle={
+        missedCount + bookmarkedCount > 0
+          ? `${formatInteger(missedCount)} missed · ${formatInteger(bookmarkedCount)} bookmarked`
+          : 'Your misses and bookmarks'
+      }
+      onPress={() => router.navigate('/review')}
+    />
+  );
+}

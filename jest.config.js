@@ -14,6 +14,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/time-zone-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: {
       '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],

@@ -5,6 +5,7 @@ import {
 import { CONTENT_DIRECTORY } from '../src/lib/paths.ts';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './database-admin.ts';
 import { startDevServer } from './start-dev-server.ts';
+import { seedTestLogins, TEST_LOGINS_MESSAGE } from './test-logins.ts';
 
 try {
   await createDatabaseIfMissing(DEV_DATABASE_URL);
@@ -16,4 +17,6 @@ try {
 
 await startDevServer(DEV_DATABASE_URL, async (db) => {
   console.log(formatImportReport(await importContent(db, CONTENT_DIRECTORY)));
+  await seedTestLogins(db, new Date());
+  console.log(TEST_LOGINS_MESSAGE);
 });

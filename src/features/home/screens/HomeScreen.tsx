@@ -3,6 +3,7 @@ import { Header } from '@/components/navigation/Header';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { DailyChallengeRow } from '@/features/daily-challenge/components/DailyChallengeRow';
+import { ResumeExamCard } from '@/features/exam/components/ResumeExamCard';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useClock } from '@/lib/use-clock';
 
@@ -33,6 +34,7 @@ export function HomeScreen() {
   return (
     <Screen header={<Header variant="tab" title={greeting} accessory={<StreakButton streak={streak} />} />}>
       <SyncBanner />
+      <ResumeExamCard />
       <TodayHero goal={goal} plan={plan} today={today} />
       <UnfinishedPractice />
       <ListGroup>

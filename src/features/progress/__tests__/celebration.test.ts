@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Answer } from '@/api/types';
+import { buildAnswerBatch } from '@test/answer-history';
+import { buildAnswer, buildProfile, buildQuestions, buildRecordPage } from '@test/factories';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
+
+const UPDATE_DELAY_MS = 2000;
+const FOUR_ANSWERS_TODAY = [1, 2, 3, 4].map((index) =>
+  buildAnswer({ questionId: `question-${index}`, localDate: '2027-03-10' }),
+);
+
+function queryCelebration(name: string | RegExp = /Dismiss$/) {
+  return screen.queryByRole('button', { name });
+}
+
+async function answerQuestion() {
+  await pressButton('B. 2 L/min');
+  await advanceTime(UPDATE_DELAY_MS);
+}
+
+/** Adds one new question to `answers`, with a daily goal of 5. */
+async function answerAfter(answers: Answer[]) {
+  const app = await renderApp({
+    profile: { dailyGoal: 5 },
+    content: { questions: buildQuestions(8) },
+    records: { answers },
+  });
+  await pressButton('Quick 10');
+  await answerQuestion();
+  return app;
+}
+
+it('celebrates the answer that earns a milestone', async () => {
+  await answerAfter(buildAnswerBatch(99, 0));
+
+  expect(queryCelebration('Milestone earned: 100 answers. Dismiss')).toBeOnTheScreen();
+});
+
+it('celebrates the answer that meets the daily goal', async () => {
+  await answerAfter(FOUR_ANSWERS_TODAY);
+
+  expect(queryCelebration('Daily goal met: 5 questions done. Dismiss')).toBeOnTheScreen();
+});
+
+it('merges simultaneous milestones into one celebration', async () => {
+  await answerAfter(buildAnswerBatch(99, 79));
+
+  expect(queryCelebration('Milestones earned: 100 answers and 1 more. Dismiss')).toBeOnTheScreen();
+});
+
+it('ends without a tap', async () => {
+  await answerAfter(FOUR_ANSWERS_TODAY);
+
+  await advanceTime(3500);
+
+  expect(queryCelebration()).toBeNull();
+});
+
+it('does not celebrate the goal again for a further answer', async () => {
+  await answerAfter(FOUR_ANSWERS_TODAY);
+  await pressButton(/Dismiss$/);
+
+  await pressButton('Next question');
+  await answerQuestion();
+
+  expect(queryCelebration()).toBeNull();
+});
+
+it('does not celebrate the goal again after a restart', async () => {
+  const { relaunchApp } = await answerAfter(FOUR_ANSWERS_TODAY);
+
+  await relaunchApp();
+  await pressButton('Quick 10');
+  await answerQuestion();
+
+  expect(queryCelebration()).toBeNull();
+});
+
+it('shows and pushes the milestones of a first pull without celebrating', async () => {
+  const page = buildRecordPage({ answers: buildAnswerBatch(100, 90) });
+  const { requests } = await renderApp({
+    api: {
+      'GET /profile': () => buildProfile(),
+      'GET /sync': () => page,
+      'POST /sync': () => ({ rejected: [] }),
+    },
+  });
+  await advanceTime(UPDATE_DELAY_MS);
+
+  expect(queryCelebration()).toBeNull();
+  expect(screen.getByText('100 answers · 80% in a module')).toBeOnTheScreen();
+  expect(requests.find(({ route }) => route === 'POST /sync')?.body).toMatchObject({
+    milestones: [{ code: 'answers-100' }, { code: 'module-80' }],
+  });
+});

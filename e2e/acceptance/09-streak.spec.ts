@@ -9,7 +9,10 @@ import { pushStudyDays, setMorningClock } from '../support/study-history';
 
 async function signInWithHistory(page: Page, dayOffsets: number[]): Promise<TestAccount> {
   const account = await createAccount();
-  await pushStudyDays(account, dayOffsets.map((dayOffset) => ({ dayOffset })));
+  await pushStudyDays(
+    account,
+    dayOffsets.map((dayOffset) => ({ dayOffset })),
+  );
   await setMorningClock(page);
   await signIn(page, account);
   return account;
@@ -26,7 +29,10 @@ async function fetchStreaks({ api }: TestAccount) {
   return getResponseData(await api.GET('/sync', { params: { query: { since: 0 } } })).streaks;
 }
 
-test('an answer today takes yesterday’s streak of 3 to 4, on both phones', async ({ page, secondPage }) => {
+test('an answer today takes yesterday’s streak of 3 to 4, on both phones', async ({
+  page,
+  secondPage,
+}) => {
   const account = await signInWithHistory(page, [-3, -2, -1]);
   await expect(getButton(page, 'Streak: 3 days')).toBeVisible();
 

@@ -75,7 +75,10 @@ test('a month of study', async ({ page }) => {
 
 test('the last days', async ({ page }) => {
   await setMorningClock(page);
-  await signIn(page, await createAccount({ isPaid: true, profile: { examDate: getRelativeDate(10) } }));
+  await signIn(
+    page,
+    await createAccount({ isPaid: true, profile: { examDate: getRelativeDate(10) } }),
+  );
   await captureScreen(page, 'home-raised-target');
 
   await setAirplaneMode(page, true);

@@ -53,7 +53,12 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
           <Line x2={width} y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={colors.border} />
           <PassLine width={width} y={passLineY} />
           {touchedPoint && (
-            <Line x1={touchedPoint.x} x2={touchedPoint.x} y2={HEIGHT} stroke={colors.borderStrong} />
+            <Line
+              x1={touchedPoint.x}
+              x2={touchedPoint.x}
+              y2={HEIGHT}
+              stroke={colors.borderStrong}
+            />
           )}
           {markedPoint && (
             <Circle

@@ -20,7 +20,10 @@ function touchChart(locationX: number) {
 
 it('splits the line at a gap', () => {
   expect(layOutTrend(POINTS, 65, SIZE).segments).toMatchObject([
-    [{ x: 8, y: 108 }, { x: 108, y: 58 }],
+    [
+      { x: 8, y: 108 },
+      { x: 108, y: 58 },
+    ],
     [{ x: 308, y: 8 }],
   ]);
 });

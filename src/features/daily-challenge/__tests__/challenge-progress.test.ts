@@ -8,12 +8,23 @@ const PAID_SESSION_ID = '20270310-0000-8000-8000-000000000001';
 
 async function createPaidChallenge(answeredIds: string[] = []) {
   const db = await createTestDatabase({
-    content: { questions: [buildQuestion({ id: 'current' }), buildQuestion({ id: 'retired', isRetired: true })] },
+    content: {
+      questions: [
+        buildQuestion({ id: 'current' }),
+        buildQuestion({ id: 'retired', isRetired: true }),
+      ],
+    },
     records: {
-      answers: answeredIds.map((questionId) => buildAnswer({ questionId, sessionId: PAID_SESSION_ID })),
+      answers: answeredIds.map((questionId) =>
+        buildAnswer({ questionId, sessionId: PAID_SESSION_ID }),
+      ),
     },
   });
-  await saveChallenges(db, [{ date: TODAY, hasFullAccess: true, questionIds: ['retired', 'current'] }], TODAY);
+  await saveChallenges(
+    db,
+    [{ date: TODAY, hasFullAccess: true, questionIds: ['retired', 'current'] }],
+    TODAY,
+  );
   return db;
 }
 
@@ -26,7 +37,10 @@ it('leaves out a retired question', async () => {
 it('keeps the score when an answered question is retired', async () => {
   const db = await createPaidChallenge(['retired', 'current']);
 
-  expect(await readChallengeProgress(db, TODAY, true)).toMatchObject({ correctCount: 2, isFinished: true });
+  expect(await readChallengeProgress(db, TODAY, true)).toMatchObject({
+    correctCount: 2,
+    isFinished: true,
+  });
 });
 
 it('does not offer the paid challenge after the plan lapses', async () => {

@@ -18,7 +18,11 @@ async function fetchChallenge(api: ApiClient, date: string) {
  * Downloads the challenges of `today` and the next 7 days, except those already stored for the
  * access level of the downloaded content. Returns the number downloaded.
  */
-export async function downloadChallenges(db: Database, api: ApiClient, today: string): Promise<number> {
+export async function downloadChallenges(
+  db: Database,
+  api: ApiClient,
+  today: string,
+): Promise<number> {
   const { hasFullAccess } = await readContentCursor(db);
   const storedDates = await readStoredDates(db, hasFullAccess);
   const missingDates = listDates(today, 1 + PREFETCH_DAY_COUNT).filter(

@@ -43,7 +43,10 @@ export function DailyChallengeRow() {
     );
   }
   return (
-    <ListRow {...rowProps} subtitle={`${formatCount(questionIds.length, 'question')}, new every day`} />
+    <ListRow
+      {...rowProps}
+      subtitle={`${formatCount(questionIds.length, 'question')}, new every day`}
+    />
   );
 }
 

@@ -56,11 +56,16 @@ it('says why the target was raised', async () => {
   });
 
   expect(screen.getByLabelText('Today’s goal: 0 of 7 questions')).toBeOnTheScreen();
-  expect(screen.getByText('Goal raised from 5 to cover 14 new questions before your exam.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Goal raised from 5 to cover 14 new questions before your exam.'),
+  ).toBeOnTheScreen();
 });
 
 it('moves to the new day at midnight, and keeps yesterday’s streak', async () => {
-  await renderApp({ now: '2027-03-10T23:59:30', records: { answers: buildDailyAnswers('2027-03-08', 3) } });
+  await renderApp({
+    now: '2027-03-10T23:59:30',
+    records: { answers: buildDailyAnswers('2027-03-08', 3) },
+  });
   expect(screen.getByText('19 more to reach today’s goal')).toBeOnTheScreen();
 
   await advanceTime(60_000);
@@ -93,7 +98,9 @@ describe('a weak module', () => {
     await pressButton('Practice Oxygen Therapy, 40% accuracy');
 
     expect(screen.getByRole('heading', { name: '1 of 1' })).toBeOnTheScreen();
-    expect(await db.select().from(practiceSessions)).toMatchObject([{ questionIds: ['question-1'] }]);
+    expect(await db.select().from(practiceSessions)).toMatchObject([
+      { questionIds: ['question-1'] },
+    ]);
   });
 
   it('opens the paywall once it is locked', async () => {

@@ -32,7 +32,9 @@ export function AccuracyTrendCard({ trend, hasStudied }: AccuracyTrendCardProps)
         <View style={styles.emptyState}>
           <TrendIllustration />
           <Text variant="callout" color="textMuted" align="center">
-            {hasStudied ? 'Answer a practice question to start a new trend.' : 'Answer your first question to see trends.'}
+            {hasStudied
+              ? 'Answer a practice question to start a new trend.'
+              : 'Answer your first question to see trends.'}
           </Text>
         </View>
       </Card>

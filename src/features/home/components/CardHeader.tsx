@@ -17,7 +17,13 @@ export function CardHeader({ title, children }: { title: string; children?: Reac
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   header: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },
 });

@@ -38,5 +38,10 @@ export function MilestonesCard({ milestones }: { milestones: MilestoneStatus[] }
 }
 
 const styles = StyleSheet.create({
-  medals: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  medals: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

@@ -25,7 +25,12 @@ export function StreakButton({ streak }: { streak: StreakSummary }) {
       style={styles.target}
     >
       <View style={styles.pill}>
-        <Icon icon={Flame} size={18} color="warning" fill={streak.isActiveToday ? 'accent' : undefined} />
+        <Icon
+          icon={Flame}
+          size={18}
+          color="warning"
+          fill={streak.isActiveToday ? 'accent' : undefined}
+        />
         <Text variant="callout" weight="semibold" color="warning" maxFontSizeMultiplier={1.3}>
           {isCompact ? streak.current : duration}
         </Text>

@@ -13,7 +13,12 @@ import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import type { Dashboard } from '../db/dashboard';
-import { describeCountdown, describeDay, describeGoalProgress, explainRaisedTarget } from '../utils/today-summary';
+import {
+  describeCountdown,
+  describeDay,
+  describeGoalProgress,
+  explainRaisedTarget,
+} from '../utils/today-summary';
 
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 

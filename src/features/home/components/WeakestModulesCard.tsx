@@ -30,7 +30,8 @@ export function WeakestModulesCard({ modules }: { modules: WeakModule[] }) {
       ))}
       {modules.length === 0 && (
         <Text variant="footnote" color="textMuted">
-          Answer {MIN_MODULE_ANSWER_COUNT} questions in a module to see where practice will help most.
+          Answer {MIN_MODULE_ANSWER_COUNT} questions in a module to see where practice will help
+          most.
         </Text>
       )}
     </Card>

@@ -32,7 +32,11 @@ export function HomeScreen() {
   const hasStudied = streak.longest > 0;
 
   return (
-    <Screen header={<Header variant="tab" title={greeting} accessory={<StreakButton streak={streak} />} />}>
+    <Screen
+      header={
+        <Header variant="tab" title={greeting} accessory={<StreakButton streak={streak} />} />
+      }
+    >
       <SyncBanner />
       <ResumeExamCard />
       <TodayHero goal={goal} plan={plan} today={today} />

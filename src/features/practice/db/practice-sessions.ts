@@ -46,7 +46,9 @@ export async function resumePracticeSession(
 ): Promise<void> {
   const { id, questionIds } = session;
   const answersByQuestionId = await readSessionAnswers(tx, id);
-  const unansweredIndex = questionIds.findIndex((questionId) => !answersByQuestionId.has(questionId));
+  const unansweredIndex = questionIds.findIndex(
+    (questionId) => !answersByQuestionId.has(questionId),
+  );
   const currentIndex = Math.max(0, unansweredIndex);
 
   await tx

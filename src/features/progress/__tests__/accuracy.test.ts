@@ -52,16 +52,19 @@ describe('the trend', () => {
   it.each([
     [10, 30],
     [9, null],
-  ])('with %i answers in the last 7 days has the weekly change %s', async (answerCount, expectedChange) => {
-    const trend = await readTrend({
-      answers: [
-        ...buildAnswerBatch(10, 5, { localDate: '2027-03-23' }),
-        ...buildAnswerBatch(answerCount, 8, { localDate: '2027-03-24' }),
-      ],
-    });
+  ])(
+    'with %i answers in the last 7 days has the weekly change %s',
+    async (answerCount, expectedChange) => {
+      const trend = await readTrend({
+        answers: [
+          ...buildAnswerBatch(10, 5, { localDate: '2027-03-23' }),
+          ...buildAnswerBatch(answerCount, 8, { localDate: '2027-03-24' }),
+        ],
+      });
 
-    expect(trend?.weeklyChange).toBe(expectedChange);
-  });
+      expect(trend?.weeklyChange).toBe(expectedChange);
+    },
+  );
 });
 
 it('finds the three weakest modules among those with 10 answers', () => {

@@ -23,7 +23,9 @@ it.each([
   ['is the goal on the exam date', TODAY, 300, 20],
   ['is the goal after the exam date', '2027-03-09', 300, 20],
 ])('the target %s', (_name, examDate, unansweredCount, expectedTarget) => {
-  expect(calculateDailyTarget({ dailyGoal: 20, examDate }, unansweredCount, TODAY)).toBe(expectedTarget);
+  expect(calculateDailyTarget({ dailyGoal: 20, examDate }, unansweredCount, TODAY)).toBe(
+    expectedTarget,
+  );
 });
 
 it('counts as unanswered what was unanswered at the start of the day', async () => {

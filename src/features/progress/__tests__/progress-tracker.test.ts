@@ -12,7 +12,11 @@ import { createTestDatabase } from '@test/test-database';
 import { createProgressTracker } from '../db/progress-tracker';
 
 const RUNNING_EXAM = buildExamSession();
-const EXAM_ANSWER = { source: 'exam', sessionId: RUNNING_EXAM.id, localDate: '2027-03-10' } as const;
+const EXAM_ANSWER = {
+  source: 'exam',
+  sessionId: RUNNING_EXAM.id,
+  localDate: '2027-03-10',
+} as const;
 
 function createRecordingDriver(statements: string[]): SqliteDriver {
   const driver = createMemorySqliteDriver();
@@ -56,9 +60,14 @@ describe('the Streak record', () => {
   });
 
   it('counts an answer in an unfinished exam', async () => {
-    const { db } = await trackRecords({ examSessions: [RUNNING_EXAM], answers: [buildAnswer(EXAM_ANSWER)] });
+    const { db } = await trackRecords({
+      examSessions: [RUNNING_EXAM],
+      answers: [buildAnswer(EXAM_ANSWER)],
+    });
 
-    expect(await db.select().from(streaks)).toMatchObject([{ current: 1, lastActiveDate: '2027-03-10' }]);
+    expect(await db.select().from(streaks)).toMatchObject([
+      { current: 1, lastActiveDate: '2027-03-10' },
+    ]);
   });
 
   it('joins two streaks when a late upload fills the gap', async () => {
@@ -72,7 +81,9 @@ describe('the Streak record', () => {
   });
 
   it('is not queued again while it is unchanged', async () => {
-    const { db, updateProgress } = await trackRecords({ answers: buildDailyAnswers('2027-03-04', 7) });
+    const { db, updateProgress } = await trackRecords({
+      answers: buildDailyAnswers('2027-03-04', 7),
+    });
     await db.delete(syncQueue);
 
     await mergeServerRecords(db, 'answers', [buildAnswer({ localDate: '2027-03-10' })]);
@@ -87,17 +98,37 @@ describe('milestones', () => {
     ['99 answers', [], { answers: buildAnswerBatch(99, 0) }],
     ['100 answers', ['answers-100'], { answers: buildAnswerBatch(100, 0) }],
     ['500 answers', ['answers-100', 'answers-500'], { answers: buildAnswerBatch(500, 0) }],
-    ['1,000 answers', ['answers-100', 'answers-500', 'answers-1000'], { answers: buildAnswerBatch(1000, 0) }],
+    [
+      '1,000 answers',
+      ['answers-100', 'answers-500', 'answers-1000'],
+      { answers: buildAnswerBatch(1000, 0) },
+    ],
     ['6 days', [], { answers: buildDailyAnswers('2027-01-01', 6) }],
     ['7 days', ['streak-7'], { answers: buildDailyAnswers('2027-01-01', 7) }],
-    ['30 days, all correct', ['streak-7', 'streak-30', 'module-80'], { answers: buildDailyAnswers('2027-01-01', 30) }],
+    [
+      '30 days, all correct',
+      ['streak-7', 'streak-30', 'module-80'],
+      { answers: buildDailyAnswers('2027-01-01', 30) },
+    ],
     ['9 of 9 in a module', [], { answers: buildAnswerBatch(9, 9) }],
     ['7 of 10 in a module', [], { answers: buildAnswerBatch(10, 7) }],
     ['8 of 10 in a module', ['module-80'], { answers: buildAnswerBatch(10, 8) }],
-    ['a submitted exam', ['first-exam'], { examSessions: [buildExamSession({ status: 'submitted' })] }],
-    ['an expired exam', ['first-exam'], { examSessions: [buildExamSession({ status: 'expired' })] }],
+    [
+      'a submitted exam',
+      ['first-exam'],
+      { examSessions: [buildExamSession({ status: 'submitted' })] },
+    ],
+    [
+      'an expired exam',
+      ['first-exam'],
+      { examSessions: [buildExamSession({ status: 'expired' })] },
+    ],
     ['an abandoned exam', [], { examSessions: [buildExamSession({ status: 'abandoned' })] }],
-    ['100 answers in an exam in progress', [], { examSessions: [RUNNING_EXAM], answers: buildAnswerBatch(100, 100, EXAM_ANSWER) }],
+    [
+      '100 answers in an exam in progress',
+      [],
+      { examSessions: [RUNNING_EXAM], answers: buildAnswerBatch(100, 100, EXAM_ANSWER) },
+    ],
   ])('for %s are %j', async (_name, expectedCodes, records) => {
     const { readEarnedCodes } = await trackRecords(records);
 
@@ -105,7 +136,9 @@ describe('milestones', () => {
   });
 
   it('are kept when accuracy falls', async () => {
-    const { db, updateProgress, readEarnedCodes } = await trackRecords({ answers: buildAnswerBatch(10, 8) });
+    const { db, updateProgress, readEarnedCodes } = await trackRecords({
+      answers: buildAnswerBatch(10, 8),
+    });
 
     await mergeServerRecords(db, 'answers', buildAnswerBatch(10, 0));
     await updateProgress();
@@ -132,7 +165,9 @@ describe('milestones', () => {
   });
 
   it('are recomputed when an exam ends without answers', async () => {
-    const { db, updateProgress, readEarnedCodes } = await trackRecords({ examSessions: [RUNNING_EXAM] });
+    const { db, updateProgress, readEarnedCodes } = await trackRecords({
+      examSessions: [RUNNING_EXAM],
+    });
 
     await saveRecord(db, 'examSessions', { ...RUNNING_EXAM, status: 'expired' });
     await updateProgress();

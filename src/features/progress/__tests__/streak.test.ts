@@ -3,11 +3,18 @@ import { calculateStreak } from '../utils/streak';
 const THREE_DAYS = ['2027-03-01', '2027-03-02', '2027-03-03'];
 
 it('is 0 without answers', () => {
-  expect(calculateStreak([], '2027-03-04')).toEqual({ current: 0, longest: 0, isActiveToday: false });
+  expect(calculateStreak([], '2027-03-04')).toEqual({
+    current: 0,
+    longest: 0,
+    isActiveToday: false,
+  });
 });
 
 it('keeps yesterday’s streak until today’s first answer', () => {
-  expect(calculateStreak(THREE_DAYS, '2027-03-04')).toMatchObject({ current: 3, isActiveToday: false });
+  expect(calculateStreak(THREE_DAYS, '2027-03-04')).toMatchObject({
+    current: 3,
+    isActiveToday: false,
+  });
 });
 
 it('falls to 0 after a missed day, and keeps the longest', () => {

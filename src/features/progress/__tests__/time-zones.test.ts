@@ -20,7 +20,12 @@ async function answerAt(timeZone: string, instants: string[]) {
   setTimeZone(timeZone);
   for (const instant of instants) {
     jest.useFakeTimers({ now: new Date(instant) });
-    await saveAnswer(db, { question: buildQuestion(), chosenIndex: 1, sessionId: null, source: 'practice' });
+    await saveAnswer(db, {
+      question: buildQuestion(),
+      chosenIndex: 1,
+      sessionId: null,
+      source: 'practice',
+    });
     await updateStreakRecord(db, new Date());
   }
   const [streak] = await db.select().from(streaks);
@@ -85,12 +90,16 @@ describe('on a clock change', () => {
   it('divides the target by whole days', () => {
     setTimeZone('America/Chicago');
 
-    expect(calculateDailyTarget({ dailyGoal: 20, examDate: '2027-03-20' }, 300, '2027-03-10')).toBe(30);
+    expect(calculateDailyTarget({ dailyGoal: 20, examDate: '2027-03-20' }, 300, '2027-03-10')).toBe(
+      30,
+    );
   });
 });
 
 describe('on a flight west that returns to the previous date', () => {
-  beforeEach(() => answerAt('America/St_Johns', ['2027-02-01T12:00-03:30', '2027-02-02T00:10-03:30']));
+  beforeEach(() =>
+    answerAt('America/St_Johns', ['2027-02-01T12:00-03:30', '2027-02-02T00:10-03:30']),
+  );
 
   it('neither breaks nor extends the streak', async () => {
     expect(await answerAt('Pacific/Honolulu', ['2027-02-01T23:30-10:00'])).toBe(2);

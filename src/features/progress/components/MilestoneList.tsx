@@ -11,7 +11,11 @@ import { calculatePercent } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
 
 import { MilestoneMedal } from './MilestoneMedal';
-import { describeMilestoneProgress, type MilestoneMetrics, type MilestoneStatus } from '../utils/milestones';
+import {
+  describeMilestoneProgress,
+  type MilestoneMetrics,
+  type MilestoneStatus,
+} from '../utils/milestones';
 
 interface MilestoneListProps {
   title: string;

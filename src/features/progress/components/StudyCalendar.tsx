@@ -48,7 +48,13 @@ export function StudyCalendar({ activeDates, today }: { activeDates: string[]; t
       <View style={styles.grid}>
         <View aria-hidden style={styles.week}>
           {WEEKDAY_INITIALS.map((initial, index) => (
-            <Text key={index} variant="caption" color="textMuted" align="center" style={styles.cell}>
+            <Text
+              key={index}
+              variant="caption"
+              color="textMuted"
+              align="center"
+              style={styles.cell}
+            >
               {initial}
             </Text>
           ))}

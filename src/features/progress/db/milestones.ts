@@ -8,7 +8,11 @@ import { saveRecord } from '@/db/synced-records';
 import { readContentCursor } from '@/features/content/db/content-queries';
 
 import { readModuleProgress } from './module-progress';
-import { findNewMilestones, listMilestoneStatuses, type MilestoneMetrics } from '../utils/milestones';
+import {
+  findNewMilestones,
+  listMilestoneStatuses,
+  type MilestoneMetrics,
+} from '../utils/milestones';
 import { rankModulesByAccuracy } from '../utils/module-accuracy';
 
 export async function readMilestoneStatuses(db: Database) {

@@ -13,7 +13,10 @@ export interface Achievements {
 }
 
 /** Merges simultaneous achievements into one celebration. A milestone outranks the daily goal. */
-export function chooseCelebration({ milestoneTitles, metTarget }: Achievements): Celebration | null {
+export function chooseCelebration({
+  milestoneTitles,
+  metTarget,
+}: Achievements): Celebration | null {
   const [firstTitle, ...otherTitles] = milestoneTitles;
 
   if (otherTitles.length > 0) {
@@ -22,5 +25,9 @@ export function chooseCelebration({ milestoneTitles, metTarget }: Achievements):
   }
   if (firstTitle) return { kind: 'milestone', title: 'Milestone earned', detail: firstTitle };
   if (metTarget === null) return null;
-  return { kind: 'goal', title: 'Daily goal met', detail: `${formatCount(metTarget, 'question')} done` };
+  return {
+    kind: 'goal',
+    title: 'Daily goal met',
+    detail: `${formatCount(metTarget, 'question')} done`,
+  };
 }

@@ -22,7 +22,10 @@ function groupConsecutiveDates(dates: string[]): DateRange[] {
 }
 
 function findLongestLength(ranges: DateRange[]): number {
-  return Math.max(0, ...ranges.map((range) => countDaysBetween(range.startDate, range.endDate) + 1));
+  return Math.max(
+    0,
+    ...ranges.map((range) => countDaysBetween(range.startDate, range.endDate) + 1),
+  );
 }
 
 /** `activeDates` are distinct and ascending. A streak lasts until a whole day is missed. */

@@ -25,7 +25,10 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
 
-  const { segments, passLineY } = layOutTrend(points, passLinePercent, { width, height: HEIGHT });
+  const { segments, gridLineXs, passLineY } = layOutTrend(points, passLinePercent, {
+    width,
+    height: HEIGHT,
+  });
   const plottedPoints = segments.flat();
   const touchedPoint = touchX === null ? undefined : findNearestPoint(plottedPoints, touchX);
   const markedPoint = touchedPoint ?? plottedPoints.at(-1);
@@ -47,6 +50,9 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
         style={styles.plot}
       >
         <Svg width="100%" height={HEIGHT}>
+          {gridLineXs.map((x, index) => (
+            <Line key={index} x1={x} x2={x} y2={HEIGHT} stroke={colors.surfaceMuted} />
+          ))}
           {segments.map((segment, index) => (
             <TrendSegment key={index} points={segment} />
           ))}

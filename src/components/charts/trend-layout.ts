@@ -1,6 +1,8 @@
 /** Leaves room for the marker at the chart's edges. */
 const INSET = 8;
 const AXIS_MARGIN_PERCENT = 15;
+/** A sparse chart marks each position with a grid line. A dense one reads better without. */
+const MAX_GRID_LINE_COUNT = 10;
 
 export interface TrendPoint {
   label: string;
@@ -36,6 +38,7 @@ export function layOutTrend(
   }
   return {
     segments: segments.filter((segment) => segment.length > 0),
+    gridLineXs: points.length <= MAX_GRID_LINE_COUNT ? points.map((_, index) => getX(index)) : [],
     passLineY: getY(passLinePercent),
   };
 }

@@ -50,7 +50,7 @@ export function AccuracyTrendCard({ trend, hasStudied }: AccuracyTrendCardProps)
       <TrendChart title="Accuracy by day" points={trend.points} passLinePercent={passLinePercent} />
       {trend.activeDayCount === 1 && (
         <Text variant="footnote" color="textMuted">
-          Your line starts here. Each study day adds a point.
+          Your first point. Each study day adds one.
         </Text>
       )}
     </Card>

@@ -14,8 +14,8 @@ export function ReviewRow() {
       title="Review"
       subtitle={
         missedCount + bookmarkedCount > 0
-          ? `${formatInteger(missedCount)} missed · ${formatInteger(bookmarkedCount)} bookmarked`
-          : 'Your misses and bookmarks'
+          ? `${formatInteger(missedCount)} missed · ${formatInteger(bookmarkedCount)}\u00a0bookmarked`
+          : 'Nothing to review yet'
       }
       onPress={() => router.navigate('/review')}
     />

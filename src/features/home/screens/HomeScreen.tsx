@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { DailyChallengeRow } from '@/features/daily-challenge/components/DailyChallengeRow';
 import { ResumeExamCard } from '@/features/exam/components/ResumeExamCard';
+import { ReadinessCard } from '@/features/readiness/components/ReadinessCard';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useClock } from '@/lib/use-clock';
 
@@ -47,6 +48,7 @@ export function HomeScreen() {
       </ListGroup>
       <AccuracyTrendCard trend={trend} hasStudied={hasStudied} />
       {hasStudied && <WeakestModulesCard modules={weakestModules} />}
+      {hasStudied && <ReadinessCard />}
       <MilestonesCard milestones={milestones} />
     </Screen>
   );

@@ -8,10 +8,13 @@ const RECORDS = {
   milestones: [{ code: 'streak-7', earnedAt: new Date('2027-02-07T12:00').toISOString() }],
 };
 
-it('invites a new student to start a streak', async () => {
-  await renderApp({ url: '/milestones' });
+it('leads a student who has not answered today to Study', async () => {
+  await renderApp();
+  await pressButton(/^Milestones/);
 
-  expect(screen.getByText('Start a streak')).toBeOnTheScreen();
+  await pressButton('Study now');
+
+  expect(screen.getByRole('heading', { name: 'Study' })).toBeOnTheScreen();
 });
 
 it('shows the current and the longest streak', async () => {

@@ -5,7 +5,7 @@ import { formatLongDate } from '@/lib/dates';
 import { defineStyles } from '@/theme/theme';
 import { radii } from '@/theme/tokens';
 
-const SIZE = 34;
+const SIZE = 32;
 
 interface CalendarDayProps {
   date: string;

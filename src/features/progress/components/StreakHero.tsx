@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -23,8 +25,11 @@ export function StreakHero({ streak }: { streak: StreakSummary }) {
     <HeroCard
       graphic={
         <View style={styles.flame}>
-          <Icon icon={Flame} size={40} color="accent" fill={isActiveToday ? 'accent' : undefined} />
+          <Icon icon={Flame} size={32} color="accent" fill={isActiveToday ? 'accent' : undefined} />
         </View>
+      }
+      footer={
+        !isActiveToday && <Button label="Study now" onPress={() => router.dismissTo('/study')} />
       }
     >
       <Text variant="footnote" color="onHeroMuted">
@@ -44,8 +49,8 @@ export function StreakHero({ streak }: { streak: StreakSummary }) {
 
 const useThemedStyles = defineStyles(({ colors }) => ({
   flame: {
-    width: 72,
-    padding: spacing.lg,
+    width: 56,
+    padding: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.heroTrack,
   },

@@ -3,43 +3,28 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '@/theme/theme';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 
-interface SheetProps {
-  title: string;
-  children: ReactNode;
-  /** Called for the close button, the backdrop, a swipe down and Android Back. */
-  onClose: () => void;
-  titleAccessory?: ReactNode;
-  /** A snap point such as 360 or "60%". A sheet with a text field needs one; others fit their content. */
+interface SheetProps extends SheetContentProps {
+  /** A snap point such as 360 or "60%". A text field or a `footer` needs one; other sheets fit their content. */
   height?: number | string;
   /** Set it to false when `onClose` may leave the sheet open, because a swipe cannot be refused. */
   canSwipeToClose?: boolean;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({
-  title,
-  children,
-  onClose,
-  titleAccessory,
-  height,
-  canSwipeToClose = true,
-}: SheetProps) {
-  const styles = useThemedStyles();
+export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isOpen, setIsOpen] = useState(false);
   // Null after unmounting, when the library still reports the end of its closing animation.
   const onCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
@@ -90,26 +75,10 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={(snapIndex) => setIsOpen(snapIndex >= 0)}
       onDismiss={requestClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {titleAccessory}
-            <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} onClose={onClose} isOpen={isOpen} />
     </BottomSheetModal>
   );
 }
@@ -140,18 +109,4 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
-  content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.md,
-    marginBottom: -spacing.xs,
-  },
-  title: { flex: 1 },
 }));

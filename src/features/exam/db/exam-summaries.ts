@@ -1,4 +1,4 @@
-import { countDistinct, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { countDistinct, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import { countWhere } from '@/db/aggregates';
 import type { Database } from '@/db/connection';
@@ -31,4 +31,8 @@ export type ExamSummary = Awaited<ReturnType<typeof readExamSummaries>>[number];
 export async function readExamInProgress(db: Database): Promise<ExamSummary | null> {
   const [exam] = await readExamSummaries(db, eq(examSessions.status, 'inProgress'));
   return exam ?? null;
+}
+
+export function readPastExams(db: Database): Promise<ExamSummary[]> {
+  return readExamSummaries(db, ne(examSessions.status, 'inProgress'));
 }

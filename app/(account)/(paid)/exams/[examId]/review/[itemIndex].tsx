@@ -1,0 +1,1 @@
+export { ExamItemScreen as default } from '@/features/exam/screens/ExamItemScreen';

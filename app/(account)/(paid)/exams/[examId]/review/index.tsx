@@ -1,0 +1,1 @@
+export { ExamReviewScreen as default } from '@/features/exam/screens/ExamReviewScreen';

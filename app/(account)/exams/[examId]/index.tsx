@@ -1,0 +1,1 @@
+export { ExamPlayerScreen as default } from '@/features/exam/screens/ExamPlayerScreen';

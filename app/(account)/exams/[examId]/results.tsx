@@ -1,0 +1,1 @@
+export { ExamResultsScreen as default } from '@/features/exam/screens/ExamResultsScreen';

@@ -1,0 +1,76 @@
+import { selectionAsync } from 'expo-haptics';
+
+import { Banner } from '@/components/ui/Banner';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { RadioGroup } from '@/components/ui/RadioCard';
+import { Text } from '@/components/ui/Text';
+import { QuestionStem } from '@/features/questions/components/QuestionStem';
+import { useLocalMutation } from '@/store/local-data-hooks';
+
+import { saveCrossOut, saveExamChoice } from '../db/exam-edits';
+import type { Exam, QuestionItem } from '../db/exam-queries';
+
+/** A question whose answer can be changed, and whose key stays hidden. */
+export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem }) {
+  const choice = useLocalMutation(saveExamChoice);
+  const crossOut = useLocalMutation(saveCrossOut);
+
+  const { question, answer } = item;
+  const hasChanged = answer !== undefined && answer.questionVersion !== question.version;
+  const crossedOutIndexes = exam.crossedOutOptions[question.id] ?? [];
+
+  function chooseOption(chosenIndex: number) {
+    void selectionAsync();
+    choice.mutate({ examId: exam.id, question, chosenIndex });
+  }
+
+  function getCrossOutProps(optionIndex: number) {
+    const isCrossedOut = crossedOutIndexes.includes(optionIndex);
+    function toggleCrossOut() {
+      void selectionAsync();
+      crossOut.mutate({
+        examId: exam.id,
+        questionId: question.id,
+        optionIndex,
+        isCrossedOut: !isCrossedOut,
+      });
+    }
+    return {
+      isCrossedOut,
+      onLongPress: toggleCrossOut,
+      accessibilityActions: [
+        { name: 'toggleCrossOut', label: isCrossedOut ? 'Restore option' : 'Cross out' },
+      ],
+      onAccessibilityAction: toggleCrossOut,
+    };
+  }
+
+  return (
+    <>
+      {hasChanged && (
+        <Banner message="This question changed after you answered it. Your answer stands unless you choose again." />
+      )}
+      <QuestionStem question={question} />
+      <RadioGroup label="Options">
+        {question.options.map((text, index) => {
+          const isChosen = !hasChanged && index === answer?.chosenIndex;
+          return (
+            <OptionCard
+              key={index}
+              role="radio"
+              aria-checked={isChosen}
+              index={index}
+              text={text}
+              state={isChosen ? 'selected' : 'idle'}
+              onPress={() => chooseOption(index)}
+              {...(!isChosen && getCrossOutProps(index))}
+            />
+          );
+        })}
+      </RadioGroup>
+      <Text variant="footnote" color="textMuted" align="center">
+        Press and hold an option to cross it out.
+      </Text>
+    </>
+  );
+}

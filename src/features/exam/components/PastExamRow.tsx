@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+
+import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatLongDate } from '@/lib/dates';
+import { formatCount, formatPercent } from '@/lib/format';
+import { TRACK_LABELS } from '@/lib/labels';
+
+import type { ExamSummary } from '../db/exam-summaries';
+
+export function PastExamRow({ exam }: { exam: ExamSummary }) {
+  const details = [
+    formatCount(exam.length, 'question'),
+    TRACK_LABELS[exam.track],
+    exam.status === 'expired' && 'Time ran out',
+  ];
+
+  return (
+    <ListRow
+      title={formatLongDate(exam.startedAt)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      // The tone implies no verdict: a combined exam can pass overall and still fail in one part.
+      trailing={
+        exam.scorePct === null ? (
+          <Badge label="Abandoned" />
+        ) : (
+          <Badge tone="primary" label={formatPercent(exam.scorePct)} />
+        )
+      }
+      onPress={() => router.navigate(`/exams/${exam.id}/results`)}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { Redirect } from 'expo-router';
+
+import { Header } from '@/components/navigation/Header';
+import { AccessGate } from '@/features/billing/components/AccessGate';
+
+import { ExamLoader } from '../components/ExamLoader';
+import { ExamPlayer } from '../components/ExamPlayer';
+import { MissingExamQuestions } from '../components/MissingExamQuestions';
+import { readCurrentItem } from '../db/exam-queries';
+
+/** An exam in progress stays open after access lapses. Only downloading its questions is locked. */
+export function ExamPlayerScreen() {
+  const header = <Header variant="close" title="Exam" />;
+
+  return (
+    <ExamLoader header={header} queryName="examPlayer" readDetails={readCurrentItem}>
+      {(exam, item) => {
+        if (exam.status !== 'inProgress') return <Redirect href={`/exams/${exam.id}/results`} />;
+        if (item) return <ExamPlayer exam={exam} item={item} />;
+
+        return (
+          <AccessGate>
+            <MissingExamQuestions header={header} />
+          </AccessGate>
+        );
+      }}
+    </ExamLoader>
+  );
+}

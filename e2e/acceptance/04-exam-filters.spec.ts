@@ -1,0 +1,19 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from '../support/accounts';
+import { getButton, getHeading, getText, openTab, signIn } from '../support/actions';
+import { startQuickExam } from '../support/exam-actions';
+import { test } from '../support/fixtures';
+
+test('Quick with the NICU filter offers the 12 questions that match', async ({ page }) => {
+  await signIn(page, await createAccount({ isPaid: true }));
+  await openTab(page, 'Exam');
+  await page.getByRole('checkbox', { name: 'NICU' }).click();
+
+  await startQuickExam(page);
+
+  await expect(getHeading(page, 'Only 12 questions match')).toBeVisible();
+  await getButton(page, 'Start with 12').click();
+  await expect(getHeading(page, '1 of 12')).toBeVisible();
+  await expect(getText(page, /^Case neonatal-pediatric-/)).toBeVisible();
+});

@@ -28,7 +28,7 @@ test('a timed 30-question exam shows 36:00, and expires in the background', asyn
   await page.clock.setFixedTime(startMs + 37 * MS_PER_MINUTE);
   await setVisibility(page, 'visible');
 
-  await expect(getText(page, 'Time ran out, so we scored the answers you gave.')).toBeVisible();
+  await expect(getText(page, 'Time ran out. We scored your answers.')).toBeVisible();
   await expect(getText(page, '3 of 30 correct')).toBeVisible();
   await expect
     .poll(() => fetchExamSessions(account))

@@ -42,6 +42,16 @@ describe('expiry', () => {
     expect(screen.getByLabelText('Score: 25%')).toBeOnTheScreen();
   });
 
+  it('is rescored once the answers from another phone can be pulled', async () => {
+    const pages: (Partial<RecordPage> | null)[] = [{}, null];
+    const { db } = await renderApp({ ...IN_PROGRESS, now: ENDS_AT, api: stubServer(pages) });
+
+    pages[1] = { answers: buildExamAnswers([true, true, true]) };
+    await advanceTime(10_000);
+
+    expect(await readExamSession(db, EXAM_ID)).toMatchObject({ status: 'expired', scorePct: 75 });
+  });
+
   it('is not announced for an exam that another phone submitted in time', async () => {
     const api = stubServer([{ examSessions: [buildExam({ status: 'submitted', scorePct: 25 })] }]);
 

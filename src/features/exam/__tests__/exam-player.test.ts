@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { ExamSession } from '@/api/types';
 import { buildQuestionPreview, buildQuestions } from '@test/factories';
@@ -14,6 +15,8 @@ import {
   INCORRECT_OPTION,
   QUESTIONS,
 } from './exam-fixtures';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function renderPlayer(exam?: Partial<ExamSession>, results?: boolean[]) {
   return renderApp({ ...buildExamSeed(exam, results), url: EXAM_URL });
@@ -199,16 +202,22 @@ describe('leaving', () => {
   });
 
   it('keeps the screen awake until the student leaves', async () => {
-    const { activate, deactivate } =
-      requireNativeModule<Record<'activate' | 'deactivate', jest.Mock>>('ExpoKeepAwake');
-    const countWakeLocks = () => activate.mock.calls.length - deactivate.mock.calls.length;
+    let wakeLockCount = 0;
+    jest.mocked(useKeepAwake).mockImplementation(function useCountedWakeLock() {
+      useEffect(() => {
+        wakeLockCount += 1;
+        return () => {
+          wakeLockCount -= 1;
+        };
+      }, []);
+    });
     await openFromExamTab();
-    expect(countWakeLocks()).toBe(1);
+    expect(wakeLockCount).toBe(1);
 
     await pressButton('Close');
     await pressButton('Leave for now');
 
-    expect(countWakeLocks()).toBe(0);
+    expect(wakeLockCount).toBe(0);
   });
 
   it('does not return to a submitted exam on Back', async () => {

@@ -72,9 +72,9 @@ describe('results', () => {
 
 describe('review', () => {
   it.each([
-    ['Missed 2', 'Question 1, Question 3'],
-    ['Unanswered 1', 'Question 4'],
-    ['Flagged 1', 'Question 2'],
+    ['Missed', 'Question 1, Question 3'],
+    ['Unanswered', 'Question 4'],
+    ['Flagged', 'Question 2'],
   ])('filters the list to %s', async (filter, expectedQuestions) => {
     await renderApp(REVIEW);
 
@@ -88,7 +88,7 @@ describe('review', () => {
 
   it('steps through the questions of the filter', async () => {
     await renderApp(REVIEW);
-    await pressControl('radio', 'Missed 2');
+    await pressControl('radio', 'Missed');
     await pressButton(/^Question 1/);
 
     await pressButton('Next');

@@ -122,6 +122,8 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.monitorGrid,
     backgroundColor: colors.monitor,
   },
   keypad: { margin: -spacing.xs },

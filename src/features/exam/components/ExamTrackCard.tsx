@@ -14,7 +14,7 @@ import { TRACK_LABELS } from '@/lib/labels';
 function describeTrack(track: Track): string {
   const passLine = `Pass line ${EXAM_BLUEPRINTS[track].passLinePercent}%`;
   return {
-    usCombined: `NBRC Respiratory Therapy Examination\n${passLine} in each part`,
+    usCombined: `NBRC Respiratory Therapy Exam\n${passLine} in each part`,
     usMultipleChoice: `NBRC TMC\n${passLine}`,
     canadian: `National certification\n${passLine}`,
   }[track];

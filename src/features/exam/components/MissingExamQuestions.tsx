@@ -7,7 +7,7 @@ import { MissingContent } from '@/features/content/components/MissingContent';
 export function MissingExamQuestions({ header }: { header: ReactNode }) {
   return (
     <Screen header={header}>
-      <MissingContent itemName="questions for this exam" />
+      <MissingContent itemName="exam questions" />
     </Screen>
   );
 }

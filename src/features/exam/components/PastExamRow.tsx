@@ -9,16 +9,12 @@ import { TRACK_LABELS } from '@/lib/labels';
 import type { ExamSummary } from '../db/exam-summaries';
 
 export function PastExamRow({ exam }: { exam: ExamSummary }) {
-  const details = [
-    formatCount(exam.length, 'question'),
-    TRACK_LABELS[exam.track],
-    exam.status === 'expired' && 'Time ran out',
-  ];
+  const description = `${formatCount(exam.length, 'question')} · ${TRACK_LABELS[exam.track]}`;
 
   return (
     <ListRow
       title={formatLongDate(exam.startedAt)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={exam.status === 'expired' ? `${description}\nTime ran out` : description}
       // The tone implies no verdict: a combined exam can pass overall and still fail in one part.
       trailing={
         exam.scorePct === null ? (

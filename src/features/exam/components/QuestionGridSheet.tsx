@@ -3,21 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import { EmptyFilterMessage } from './EmptyFilterMessage';
+import { ItemFilterControl } from './ItemFilterControl';
 import { PaceBadge } from './PaceBadge';
 import { QuestionGridCell } from './QuestionGridCell';
 import type { Exam } from '../db/exam-queries';
-import { filterItems, ITEM_FILTER_LABELS, type ItemFilter } from '../utils/exam-items';
+import { filterItems, type ItemFilter } from '../utils/exam-items';
 
-const FILTER_SEGMENTS = (['all', 'unanswered', 'flagged'] as const).map((value) => ({
-  value,
-  label: ITEM_FILTER_LABELS[value],
-}));
+const GRID_FILTERS: ItemFilter[] = ['all', 'unanswered', 'flagged'];
 const MAX_HEIGHT_RATIO = 0.85;
 const ROW_HEIGHT = 52;
 /** Just under 100, so that a rounding error cannot wrap the last cell of a row. */
@@ -55,14 +52,7 @@ export function QuestionGridSheet({ exam, onSelect, onSubmit, onClose }: Questio
         exam.endsAt !== null && <PaceBadge endsAt={exam.endsAt} unansweredCount={unansweredCount} />
       }
       height={Math.min(contentHeight, MAX_HEIGHT_RATIO * windowHeight)}
-      toolbar={
-        <SegmentedControl
-          label="Show"
-          segments={FILTER_SEGMENTS}
-          value={filter}
-          onChange={setFilter}
-        />
-      }
+      toolbar={<ItemFilterControl filters={GRID_FILTERS} value={filter} onChange={setFilter} />}
       footer={<Button label="Submit exam" onPress={onSubmit} />}
       scrollOffset={filter === 'all' ? previousRowIndex * ROW_HEIGHT : 0}
       onClose={onClose}

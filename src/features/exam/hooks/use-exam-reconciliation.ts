@@ -6,7 +6,7 @@ import { showToast } from '@/store/toast-store';
 
 import { reconcileExams } from '../db/exam-lifecycle';
 
-/** Reconciles the exams after each sync that has pulled every page. */
+/** Reconciles the exams after each sync that has pulled every page, which also retries a failure. */
 export function useExamReconciliation(): void {
   const { db, recordSync } = useAccount();
 

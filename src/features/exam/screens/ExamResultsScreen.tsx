@@ -48,7 +48,7 @@ function ExamResults({ exam, scores }: { exam: Exam; scores: ExamScores | null }
   return (
     <Screen header={header} footer={<ResultActions exam={exam} />}>
       {exam.status === 'expired' && (
-        <Banner icon={TimerOff} message="Time ran out, so we scored the answers you gave." />
+        <Banner icon={TimerOff} message="Time ran out. We scored your answers." />
       )}
       <ScoreSummary exam={exam} scores={scores} />
       <ScoreBreakdown scores={scores} />

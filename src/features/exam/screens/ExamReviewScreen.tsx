@@ -3,56 +3,52 @@ import { useState } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { VirtualListGroup } from '@/components/ui/VirtualListGroup';
 import { getAnswerStatus, QuestionRow } from '@/features/questions/components/QuestionRow';
 
 import { EmptyFilterMessage } from '../components/EmptyFilterMessage';
 import { ExamReviewLoader } from '../components/ExamReviewLoader';
-import {
-  filterItems,
-  ITEM_FILTER_LABELS,
-  ITEM_FILTERS,
-  type ItemFilter,
-} from '../utils/exam-items';
+import { ItemFilterControl } from '../components/ItemFilterControl';
+import type { QuestionItem } from '../db/exam-queries';
+import { filterItems, ITEM_FILTERS, type ItemFilter } from '../utils/exam-items';
 
 export function ExamReviewScreen() {
-  const [filter, setFilter] = useState<ItemFilter>('all');
-
   return (
     <ExamReviewLoader>
-      {(items, examId) => (
-        <Screen layout="fixed" header={<Header title="Review answers" />}>
-          <VirtualListGroup
-            header={
-              <ChipGroup label="Show">
-                {ITEM_FILTERS.map((value) => (
-                  <Chip
-                    key={value}
-                    role="radio"
-                    label={`${ITEM_FILTER_LABELS[value]} ${filterItems(items, value).length}`}
-                    isSelected={value === filter}
-                    onPress={() => setFilter(value)}
-                  />
-                ))}
-              </ChipGroup>
-            }
-            items={filterItems(items, filter)}
-            getKey={(item) => item.questionId}
-            renderRow={({ index, question, answer, isFlagged }) => (
-              <QuestionRow
-                stem={question.stem}
-                caption={`Question ${index + 1} · ${question.moduleName}`}
-                statuses={
-                  isFlagged ? [getAnswerStatus(answer), 'flagged'] : [getAnswerStatus(answer)]
-                }
-                onPress={() => router.navigate(`/exams/${examId}/review/${index}?filter=${filter}`)}
-              />
-            )}
-            emptyState={<EmptyFilterMessage filter={filter} />}
-          />
-        </Screen>
-      )}
+      {(items, examId) => <ItemList items={items} examId={examId} />}
     </ExamReviewLoader>
+  );
+}
+
+function ItemList({ items, examId }: { items: QuestionItem[]; examId: string }) {
+  const [filter, setFilter] = useState<ItemFilter>('all');
+  const visibleItems = filterItems(items, filter);
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <Header
+          title="Review answers"
+          accessory={<Badge label={`${visibleItems.length} of ${items.length}`} />}
+        />
+      }
+    >
+      <VirtualListGroup
+        header={<ItemFilterControl filters={ITEM_FILTERS} value={filter} onChange={setFilter} />}
+        items={visibleItems}
+        getKey={(item) => item.questionId}
+        renderRow={({ index, question, answer, isFlagged }) => (
+          <QuestionRow
+            stem={question.stem}
+            caption={`Question ${index + 1} · ${question.moduleName}`}
+            statuses={isFlagged ? [getAnswerStatus(answer), 'flagged'] : [getAnswerStatus(answer)]}
+            onPress={() => router.navigate(`/exams/${examId}/review/${index}?filter=${filter}`)}
+          />
+        )}
+        emptyState={<EmptyFilterMessage filter={filter} />}
+      />
+    </Screen>
   );
 }

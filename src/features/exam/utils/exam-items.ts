@@ -18,12 +18,6 @@ const ITEM_PREDICATES = {
 export type ItemFilter = keyof typeof ITEM_PREDICATES;
 
 export const ITEM_FILTERS: ItemFilter[] = ['all', 'missed', 'unanswered', 'flagged'];
-export const ITEM_FILTER_LABELS: Record<ItemFilter, string> = {
-  all: 'All',
-  missed: 'Missed',
-  unanswered: 'Unanswered',
-  flagged: 'Flagged',
-};
 
 export function filterItems<Item extends ExamItem>(items: Item[], filter: ItemFilter): Item[] {
   return items.filter(ITEM_PREDICATES[filter]);

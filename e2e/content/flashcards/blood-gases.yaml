@@ -1,0 +1,3 @@
+- { id: normal-bicarbonate, front: 'What is the normal HCO₃⁻?', back: 22 to 26 mEq/L }
+- { id: normal-carbon-dioxide, front: 'What is the normal PaCO₂?', back: 35 to 45 mm Hg }
+- { id: normal-ph, front: 'What is the normal pH?', back: 7.35 to 7.45 }

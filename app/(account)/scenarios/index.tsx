@@ -1,0 +1,1 @@
+export { ScenarioListScreen as default } from '@/features/scenarios/screens/ScenarioListScreen';

@@ -19,5 +19,11 @@ export function buildFlashcard(overrides: Partial<Flashcard> = {}): Flashcard {
 }
 
 export function buildReview(overrides: Partial<FlashcardReview> = {}): FlashcardReview {
-  return { id: randomUUID(), flashcardId: 'card-1', lastRating: 'knew', reviewedAt: '2027-03-01T15:00:00.000Z', ...overrides };
+  return {
+    id: randomUUID(),
+    flashcardId: 'card-1',
+    lastRating: 'knew',
+    reviewedAt: '2027-03-01T15:00:00.000Z',
+    ...overrides,
+  };
 }

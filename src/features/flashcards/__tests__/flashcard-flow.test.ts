@@ -26,14 +26,18 @@ function renderFlashcards(url: string, options?: RenderAppOptions) {
 
 describe('deck list', () => {
   const records = {
-    flashcardReviews: ['card-1', 'card-2', 'retired'].map((flashcardId) => buildReview({ flashcardId })),
+    flashcardReviews: ['card-1', 'card-2', 'retired'].map((flashcardId) =>
+      buildReview({ flashcardId }),
+    ),
   };
 
   it('shows each deck’s due and new counts, without retired cards', async () => {
     await renderFlashcards('/flashcards', { records });
 
     expect(screen.getByText('2 cards due')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Mechanical/ })).toHaveTextContent(/1 new card.*1 due/);
+    expect(screen.getByRole('button', { name: /^Mechanical/ })).toHaveTextContent(
+      /1 new card.*1 due/,
+    );
   });
 
   it('combines the due cards of every deck, without new cards', async () => {
@@ -46,7 +50,10 @@ describe('deck list', () => {
 
   it('counts a card as due after midnight without a restart', async () => {
     const review = buildReview({ reviewedAt: new Date('2027-03-09T12:00').toISOString() });
-    await renderFlashcards('/flashcards', { now: '2027-03-10T23:59:30', records: { flashcardReviews: [review] } });
+    await renderFlashcards('/flashcards', {
+      now: '2027-03-10T23:59:30',
+      records: { flashcardReviews: [review] },
+    });
     expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
 
     await advanceTime(MS_PER_MINUTE);
@@ -54,11 +61,14 @@ describe('deck list', () => {
     expect(screen.getByText('1 card due')).toBeOnTheScreen();
   });
 
-  it.each(['/flashcards', DECK_URL])('offers a download at %s when there are no cards', async (url) => {
-    await renderFlashcards(url, { content: { flashcards: [] } });
+  it.each(['/flashcards', DECK_URL])(
+    'offers a download at %s when there are no cards',
+    async (url) => {
+      await renderFlashcards(url, { content: { flashcards: [] } });
 
-    expect(screen.getByRole('button', { name: 'Download now' })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Download now' })).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('flip', () => {
@@ -134,7 +144,9 @@ describe('finished deck', () => {
 
     await pressGuardedButtons('Show answer', 'Knew it');
 
-    expect(screen.getByText('You reviewed 1 card. The next card is due in 2 days.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You reviewed 1 card. The next card is due in 2 days.'),
+    ).toBeOnTheScreen();
   });
 
   it('still offers all of its cards', async () => {

@@ -31,7 +31,9 @@ describe('review log', () => {
   });
 
   it('does not share cached schedules between accounts', async () => {
-    await readSchedules(await createTestDatabase({ records: { flashcardReviews: [buildReview()] } }));
+    await readSchedules(
+      await createTestDatabase({ records: { flashcardReviews: [buildReview()] } }),
+    );
 
     expect((await readSchedules(await createTestDatabase())).size).toBe(0);
   });

@@ -12,11 +12,47 @@ function buildCardDueAt(localTime: string) {
 describe('calculateDueTimeMs', () => {
   it.each<[string, ReviewLog, string]>([
     ['a known new card after 2 days', [['2027-03-01', 'knew']], '2027-03-03'],
-    ['a card known twice after 11 days', [['2027-03-01', 'knew'], ['2027-03-03', 'knew']], '2027-03-14'],
-    ['a forgotten card immediately', [['2027-03-01', 'knew'], ['2027-03-03', 'again']], '2027-03-03'],
-    ['a relearned card after 1 day', [['2027-03-01T10:00Z', 'again'], ['2027-03-01T10:01Z', 'knew']], '2027-03-02T10:01Z'],
-    ['a repeat across UTC midnight as a same-day review', [['2027-03-01T23:59Z', 'knew'], ['2027-03-02T00:01Z', 'knew']], '2027-03-04T00:01Z'],
-    ['at most 90 days ahead', [['2026-01-01', 'knew'], ['2026-06-01', 'knew'], ['2027-03-01', 'knew']], '2027-05-30'],
+    [
+      'a card known twice after 11 days',
+      [
+        ['2027-03-01', 'knew'],
+        ['2027-03-03', 'knew'],
+      ],
+      '2027-03-14',
+    ],
+    [
+      'a forgotten card immediately',
+      [
+        ['2027-03-01', 'knew'],
+        ['2027-03-03', 'again'],
+      ],
+      '2027-03-03',
+    ],
+    [
+      'a relearned card after 1 day',
+      [
+        ['2027-03-01T10:00Z', 'again'],
+        ['2027-03-01T10:01Z', 'knew'],
+      ],
+      '2027-03-02T10:01Z',
+    ],
+    [
+      'a repeat across UTC midnight as a same-day review',
+      [
+        ['2027-03-01T23:59Z', 'knew'],
+        ['2027-03-02T00:01Z', 'knew'],
+      ],
+      '2027-03-04T00:01Z',
+    ],
+    [
+      'at most 90 days ahead',
+      [
+        ['2026-01-01', 'knew'],
+        ['2026-06-01', 'knew'],
+        ['2027-03-01', 'knew'],
+      ],
+      '2027-05-30',
+    ],
   ])('schedules %s', (_, log, expectedDueAt) => {
     expect(calculateDueTimeMs(log)).toBe(Date.parse(expectedDueAt));
   });
@@ -24,9 +60,18 @@ describe('calculateDueTimeMs', () => {
 
 describe('summarizeDeck', () => {
   it('counts the cards that are due before local midnight', () => {
-    const cards = [buildCardDueAt('2027-03-10T23:59'), buildCardDueAt('2027-03-11T00:01'), NEW_CARD];
+    const cards = [
+      buildCardDueAt('2027-03-10T23:59'),
+      buildCardDueAt('2027-03-11T00:01'),
+      NEW_CARD,
+    ];
 
-    expect(summarizeDeck(cards, TODAY)).toEqual({ cardCount: 3, dueCount: 1, newCount: 1, nextDueDate: '2027-03-10' });
+    expect(summarizeDeck(cards, TODAY)).toEqual({
+      cardCount: 3,
+      dueCount: 1,
+      newCount: 1,
+      nextDueDate: '2027-03-10',
+    });
   });
 });
 

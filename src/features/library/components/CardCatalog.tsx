@@ -1,12 +1,8 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useDeferredValue, useState } from 'react';
 
 import type { ReferenceCardKind } from '@/api/types';
 import { IconIllustration } from '@/components/illustrations/IconIllustration';
-import { Section } from '@/components/layout/Section';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -14,7 +10,8 @@ import { MissingContent } from '@/features/content/components/MissingContent';
 import { formatCount } from '@/lib/format';
 import { useLocalQuery } from '@/store/local-data-hooks';
 
-import { getCategoryIcon, listCategories } from './card-categories';
+import { listCategories } from './card-categories';
+import { CardSection } from './CardSection';
 import { readCardListings } from '../db/reference-cards';
 import { type CardListing, searchCards } from '../utils/search-cards';
 
@@ -68,7 +65,9 @@ const CardSections = memo(function CardSections({
 
   const matches = searchCards(cards, searchQuery);
   if (matches.length > 0)
-    return <CardSection title={formatCount(matches.length, 'result')} cards={matches} />;
+    return (
+      <CardSection title={formatCount(matches.length, 'result')} cards={matches} hasSummaries />
+    );
 
   return (
     <StatusMessage
@@ -79,21 +78,3 @@ const CardSections = memo(function CardSections({
     />
   );
 });
-
-function CardSection({ title, cards }: { title: string; cards: CardListing[] }) {
-  return (
-    <Section title={title}>
-      <ListGroup>
-        {cards.map((card) => (
-          <ListRow
-            key={card.id}
-            icon={getCategoryIcon(card.category)}
-            title={card.title}
-            subtitle={card.summary}
-            onPress={() => router.navigate(`/library/${card.id}`)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
-  );
-}

@@ -19,6 +19,11 @@ function describeRow({ headers, cells }: RowProps): string {
   return cells.map((cell, index) => `${headers[index]}: ${cell}`).join('. ');
 }
 
+/** A stacked row labels its values only if it has several, so a lone value is named here. */
+function describeStackedColumns(headers: string[]): string | undefined {
+  return headers.length === 2 ? headers.join(' · ') : headers[0];
+}
+
 /** A grid where the columns fit, and otherwise a labeled block for each row. `rows[0]` is the header. */
 export function MarkdownTable({ rows }: { rows: string[][] }) {
   const styles = useThemedStyles();
@@ -32,7 +37,7 @@ export function MarkdownTable({ rows }: { rows: string[][] }) {
       <View aria-hidden style={[styles.gridRow, styles.header]}>
         {(weights ?? [1]).map((flex, index) => (
           <Text key={index} variant="footnote" weight="semibold" color="textMuted" style={{ flex }}>
-            {headers[index]}
+            {weights ? headers[index] : describeStackedColumns(headers)}
           </Text>
         ))}
       </View>
@@ -78,9 +83,11 @@ function StackedRow({ headers, cells: [title, ...values] }: RowProps) {
       </Text>
       {values.map((value, index) => (
         <View key={index}>
-          <Text variant="caption" weight="medium" color="primaryText">
-            {headers[index + 1]}
-          </Text>
+          {values.length > 1 && (
+            <Text variant="caption" weight="medium" color="primaryText">
+              {headers[index + 1]}
+            </Text>
+          )}
           <Text variant="footnote">{value}</Text>
         </View>
       ))}

@@ -6,9 +6,8 @@ import { referenceCards } from '@/db/schema/content';
 
 import { buildCardListing, type CardListing } from '../utils/search-cards';
 
-export type ReferenceCard = typeof referenceCards.$inferSelect;
-
 const isCurrent = eq(referenceCards.isRetired, false);
+const titleOrder = sql`${referenceCards.title} collate nocase`;
 
 /** Returns the downloaded cards of `kind`, ordered by title. */
 export async function readCardListings(
@@ -19,14 +18,25 @@ export async function readCardListings(
     .select()
     .from(referenceCards)
     .where(and(isCurrent, eq(referenceCards.kind, kind), isNotNull(referenceCards.body)))
-    .orderBy(sql`${referenceCards.title} collate nocase`);
+    .orderBy(titleOrder);
   return rows.map(buildCardListing);
 }
 
+/** `nextCard` follows the card in its category, and the first follows the last. */
 export async function readReferenceCard(db: Database, cardId: string) {
   const [card] = await db
     .select()
     .from(referenceCards)
     .where(and(isCurrent, eq(referenceCards.id, cardId)));
-  return card ?? null;
+  if (!card) return null;
+
+  const categoryCards = await db
+    .select()
+    .from(referenceCards)
+    .where(and(isCurrent, eq(referenceCards.category, card.category)))
+    .orderBy(titleOrder);
+  const nextIndex = (categoryCards.findIndex(({ id }) => id === cardId) + 1) % categoryCards.length;
+  return { ...card, nextCard: categoryCards.length > 1 ? categoryCards[nextIndex] : undefined };
 }
+
+export type ReferenceCard = NonNullable<Awaited<ReturnType<typeof readReferenceCard>>>;

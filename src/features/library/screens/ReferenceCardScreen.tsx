@@ -11,6 +11,7 @@ import { MissingContent } from '@/features/content/components/MissingContent';
 import { goBack } from '@/lib/navigation';
 import { useLocalQuery } from '@/store/local-data-hooks';
 
+import { CardSection } from '../components/CardSection';
 import { MarkdownView } from '../components/MarkdownView';
 import { readReferenceCard, type ReferenceCard } from '../db/reference-cards';
 
@@ -44,6 +45,9 @@ function CardArticle({ card }: { card: ReferenceCard | null }) {
     <>
       <ScreenIntro title={card.title} message={card.summary ?? ''} />
       <MarkdownView source={card.body} />
+      {card.nextCard && (
+        <CardSection title="Read next" cards={[card.nextCard]} hasSummaries navigation="replace" />
+      )}
     </>
   );
 }

@@ -2,20 +2,35 @@ import { keepUnitsUnbroken } from '@/lib/format';
 
 export const COLUMN_GAP = 12;
 
-/** An upper estimate for the `footnote` text variant, in points. */
-const CHARACTER_WIDTH = 8;
 const MAX_LINES_PER_CELL = 3;
+
+/** Upper estimates for semibold `footnote` text, in points. The first matching pattern applies. */
+const CHARACTER_WIDTHS = [
+  { pattern: /[fijlrtI.,:;()/\s]/, width: 5 },
+  { pattern: /[mwMW%]/, width: 14 },
+  { pattern: /[A-Z]/, width: 11 },
+];
+const DEFAULT_CHARACTER_WIDTH = 9;
 
 function sumNumbers(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Returns a column's narrowest readable length and its unwrapped length, in characters. */
+function estimateCharacterWidth(character: string): number {
+  const match = CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character));
+  return match?.width ?? DEFAULT_CHARACTER_WIDTH;
+}
+
+function estimateTextWidth(text: string): number {
+  return sumNumbers([...text].map(estimateCharacterWidth));
+}
+
+/** Returns a column's narrowest readable width, which splits no word, and its unwrapped width. */
 function measureColumn(cells: string[]) {
   const words = cells.flatMap((cell) => keepUnitsUnbroken(cell).split(' '));
-  const maxLength = Math.max(1, ...cells.map((cell) => cell.length));
-  const minLength = Math.max(maxLength / MAX_LINES_PER_CELL, ...words.map((word) => word.length));
-  return { minLength, maxLength };
+  const maxWidth = Math.max(1, ...cells.map(estimateTextWidth));
+  const minWidth = Math.max(maxWidth / MAX_LINES_PER_CELL, ...words.map(estimateTextWidth));
+  return { minWidth, maxWidth };
 }
 
 /**
@@ -29,14 +44,12 @@ export function calculateColumnWeights(
 ): number[] | null {
   const [headerRow = []] = rows;
   const columns = headerRow.map((_, index) => measureColumn(rows.map((row) => row[index] ?? '')));
-  const textWidth = availableWidth - COLUMN_GAP * (columns.length - 1);
-  const spareLength =
-    textWidth / (CHARACTER_WIDTH * fontScale) -
-    sumNumbers(columns.map(({ minLength }) => minLength));
-  if (spareLength < 0) return null;
+  const textWidth = (availableWidth - COLUMN_GAP * (columns.length - 1)) / fontScale;
+  const spareWidth = textWidth - sumNumbers(columns.map(({ minWidth }) => minWidth));
+  if (spareWidth < 0) return null;
 
-  const totalLength = sumNumbers(columns.map(({ maxLength }) => maxLength));
+  const totalMaxWidth = sumNumbers(columns.map(({ maxWidth }) => maxWidth));
   return columns.map(
-    ({ minLength, maxLength }) => minLength + (spareLength * maxLength) / totalLength,
+    ({ minWidth, maxWidth }) => minWidth + (spareWidth * maxWidth) / totalMaxWidth,
   );
 }

@@ -9,7 +9,12 @@ export const STEPS: ScenarioStep[] = [
     vitalSigns: { heartRate: 132, respiratoryRate: 0, spo2Percent: 89 },
     options: [
       { text: 'Albuterol', points: 2, feedback: 'First-line care.', caseUpdate: 'She improves.' },
-      { text: 'A sedative', points: -2, feedback: 'It blunts her drive.', caseUpdate: 'She tires.' },
+      {
+        text: 'A sedative',
+        points: -2,
+        feedback: 'It blunts her drive.',
+        caseUpdate: 'She tires.',
+      },
     ],
   },
   {

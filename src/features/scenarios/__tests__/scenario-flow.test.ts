@@ -12,18 +12,30 @@ import { buildScenario, STEPS } from './factories';
 
 const SCENARIO_URL = '/scenarios/asthma';
 const REORDERED_OPTIONS_UPDATE = buildContentUpdate({
-  scenarios: [buildScenario({ version: 2, steps: STEPS.map((step) => ({ ...step, options: [...step.options].reverse() })) })],
+  scenarios: [
+    buildScenario({
+      version: 2,
+      steps: STEPS.map((step) => ({ ...step, options: [...step.options].reverse() })),
+    }),
+  ],
 });
 
 function renderScenario(options?: RenderAppOptions) {
-  return renderApp({ url: SCENARIO_URL, isPaid: true, content: { scenarios: [buildScenario()] }, ...options });
+  return renderApp({
+    url: SCENARIO_URL,
+    isPaid: true,
+    content: { scenarios: [buildScenario()] },
+    ...options,
+  });
 }
 
 describe('player', () => {
   it('shows the step’s vital signs, including a zero', async () => {
     await renderScenario();
 
-    expect(screen.getByLabelText('Heart rate 132, Respiratory rate 0, Oxygen saturation 89%')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Heart rate 132, Respiratory rate 0, Oxygen saturation 89%'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the points, feedback and consequence of a choice', async () => {
@@ -31,7 +43,9 @@ describe('player', () => {
 
     await pressGuardedButtons('B. A sedative');
 
-    expect(screen.getByLabelText('You chose: A sedative. −2 points. It blunts her drive.')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('You chose: A sedative. −2 points. It blunts her drive.'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('She tires.')).toBeOnTheScreen();
   });
 
@@ -107,7 +121,9 @@ describe('summary', () => {
 
     await pressGuardedButtons('A. Albuterol', 'B. Intubate');
 
-    expect(await db.select().from(scenarioAttempts)).toMatchObject([{ choices: [0, 1], points: 4 }]);
+    expect(await db.select().from(scenarioAttempts)).toMatchObject([
+      { choices: [0, 1], points: 4 },
+    ]);
     expect(await db.select().from(syncQueue)).toMatchObject([{ kind: 'scenarioAttempts' }]);
     expect(await db.$count(scenarioDrafts)).toBe(0);
   });
@@ -145,7 +161,9 @@ describe('edited scenario', () => {
 });
 
 describe('free account', () => {
-  const content = { scenarios: [buildScenario(), buildScenario({ id: 'free', title: 'Free case', isFree: true })] };
+  const content = {
+    scenarios: [buildScenario(), buildScenario({ id: 'free', title: 'Free case', isFree: true })],
+  };
 
   it('opens a free scenario from the Study tab', async () => {
     await renderApp({ url: '/study', content });

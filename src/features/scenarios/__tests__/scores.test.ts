@@ -4,7 +4,10 @@ import { calculateScore, describeBestAttempt } from '../utils/scores';
 
 describe('calculateScore', () => {
   it('keeps a negative total', () => {
-    expect(calculateScore(resolveDecisions(STEPS, [1, 0]))).toEqual({ points: -3, possiblePoints: 4 });
+    expect(calculateScore(resolveDecisions(STEPS, [1, 0]))).toEqual({
+      points: -3,
+      possiblePoints: 4,
+    });
   });
 });
 

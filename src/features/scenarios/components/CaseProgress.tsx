@@ -38,7 +38,7 @@ export function CaseProgress({
             style={styles.toggle}
           >
             <Text variant="footnote" weight="semibold" color="primaryText">
-              Case so far
+              {decisions.length < scenario.steps.length ? 'Case so far' : 'Earlier in the case'}
             </Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primaryText" />
           </Touchable>

@@ -11,11 +11,15 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Text } from '@/components/ui/Text';
 import { splitStem } from '@/features/questions/utils/stem';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { CaseProgress } from './CaseProgress';
 import { VitalSignStrip } from './VitalSignStrip';
 import type { Scenario } from '../db/scenario-queries';
 import type { Decision, ScenarioOption } from '../utils/decisions';
+
+/** In a narrower window, the full step badge would truncate a long title. */
+const MIN_FULL_BADGE_WIDTH = 360;
 
 interface DecisionStepProps {
   scenario: Scenario;
@@ -28,6 +32,8 @@ interface DecisionStepProps {
 export function DecisionStep({ scenario, step, decisions, onChoose }: DecisionStepProps) {
   const stepNumber = decisions.length + 1;
   const stepCount = scenario.steps.length;
+  const position = `${stepNumber} of ${stepCount}`;
+  const isHeaderCompact = useIsCompact(MIN_FULL_BADGE_WIDTH);
 
   return (
     <Screen
@@ -35,7 +41,7 @@ export function DecisionStep({ scenario, step, decisions, onChoose }: DecisionSt
         <Header
           variant="close"
           title={scenario.title}
-          accessory={<Badge label={`Step ${stepNumber} of ${stepCount}`} />}
+          accessory={<Badge label={isHeaderCompact ? position : `Step ${position}`} />}
           progress={stepNumber / stepCount}
         />
       }

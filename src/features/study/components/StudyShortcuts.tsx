@@ -18,9 +18,13 @@ import { useLocalQuery } from '@/store/local-data-hooks';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
+/** In a narrower window, a lock does not fit beside the longest label, so it replaces the icon. */
+const MIN_INLINE_LOCK_WIDTH = 375;
+
 export function StudyShortcuts() {
   const { hasFullAccess } = useAccess();
   const isSingleColumn = useIsCompact();
+  const hasRoomForLock = !useIsCompact(MIN_INLINE_LOCK_WIDTH) || isSingleColumn;
   const { data: freeScenarioCount = 0 } = useLocalQuery(['freeScenarioCount'], countFreeScenarios);
 
   const shortcuts = [
@@ -43,11 +47,15 @@ export function StudyShortcuts() {
             onPress={() => router.push(href)}
             style={[styles.tile, isSingleColumn && styles.fullWidthTile]}
           >
-            <IconTile icon={icon} />
+            {isLocked && !hasRoomForLock ? (
+              <IconTile icon={Lock} tone="neutral" />
+            ) : (
+              <IconTile icon={icon} />
+            )}
             <Text variant="footnote" weight="semibold">
               {label}
             </Text>
-            {isLocked && (
+            {isLocked && hasRoomForLock && (
               <View style={styles.lock}>
                 <Icon icon={Lock} size={14} />
               </View>
@@ -70,5 +78,5 @@ const styles = StyleSheet.create({
     padding: 10,
   },
   fullWidthTile: { flexBasis: '100%' },
-  lock: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  lock: { position: 'absolute', right: spacing.md },
 });

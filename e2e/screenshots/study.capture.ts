@@ -143,7 +143,7 @@ test('the library and tips', async ({ page }) => {
   await captureScreen(page, 'library-search');
   await getButton(page, /^Auto-PEEP/).click();
   await captureScreen(page, 'library-card');
-  await getText(page, 'On the exam:').scrollIntoViewIfNeeded();
+  await getHeading(page, 'Read next').scrollIntoViewIfNeeded();
   await captureScreen(page, 'library-card-end');
 
   for (const cardId of WIDEST_TABLE_CARD_IDS) {

@@ -2,7 +2,7 @@ import { calculateColumnWeights } from '../utils/table-layout';
 
 const SHORT_ROWS = [
   ['Type', 'Wedge', 'Output', 'SVR'],
-  ['Distributive', 'Low', 'High', 'High'],
+  ['Hypovolemic', 'Low', 'Low', 'High'],
 ];
 
 describe('calculateColumnWeights', () => {
@@ -21,6 +21,6 @@ describe('calculateColumnWeights', () => {
   });
 
   it('gives more width to the column with longer text', () => {
-    expect(calculateColumnWeights([['12', '12345678']], 212, 1)).toEqual([40, 160]);
+    expect(calculateColumnWeights([['12', '12345678']], 210, 1)).toEqual([40, 160]);
   });
 });

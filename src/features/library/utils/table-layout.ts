@@ -1,6 +1,6 @@
 import { keepUnitsUnbroken } from '@/lib/format';
 
-export const COLUMN_GAP = 12;
+export const COLUMN_GAP = 10;
 
 const MAX_LINES_PER_CELL = 3;
 

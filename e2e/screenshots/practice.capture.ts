@@ -37,6 +37,17 @@ test('a free module', async ({ page }) => {
   await captureScreen(page, 'study-offline');
 });
 
+test('a mixed set', async ({ page }) => {
+  await signIn(page, await createAccount({ isPaid: true }));
+  await openTab(page, 'Study');
+  await getButton(page, 'Mixed set').click();
+  await page.getByRole('checkbox', { name: 'Blood Gases' }).click();
+  await page.getByRole('checkbox', { name: 'Oxygen Therapy' }).click();
+  await captureScreen(page, 'mixed-modules');
+  await page.getByRole('radio', { name: 'By exam section' }).click();
+  await captureScreen(page, 'mixed-section');
+});
+
 test('profile and paywall', async ({ page }) => {
   await signIn(page, await createAccount());
   await openTab(page, 'Profile');

@@ -1,9 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/tokens';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,10 +14,12 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
+  trailingIcon?: LucideIcon;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProps) {
+export function Chip({ label, isSelected, onPress, role = 'checkbox', trailingIcon }: ChipProps) {
   const styles = useThemedStyles();
+  const color = isSelected ? 'primaryText' : 'textMuted';
 
   return (
     <Touchable
@@ -24,9 +28,10 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProp
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <Text variant="footnote" weight="semibold" color={isSelected ? 'primaryText' : 'textMuted'}>
+      <Text variant="footnote" weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }
@@ -45,14 +50,17 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
+
+const END_THRESHOLD_IN_SCREENS = 2;
 
 interface VirtualListGroupProps<Item> {
   items: readonly Item[];
@@ -13,6 +15,10 @@ interface VirtualListGroupProps<Item> {
   /** Scrolls with the rows. */
   header?: ReactNode;
   emptyState?: ReactElement;
+  /** The list scrolls to its top when this changes, for example with a search. */
+  scrollResetKey?: string;
+  /** Called when scrolling nears the last item. */
+  onEndReached?: () => void;
 }
 
 /** A `ListGroup` for long lists. It is the scrolling child of a `Screen` with the `fixed` layout. */
@@ -22,11 +28,19 @@ export function VirtualListGroup<Item>({
   renderRow,
   header,
   emptyState,
+  scrollResetKey,
+  onEndReached,
 }: VirtualListGroupProps<Item>) {
   const styles = useThemedStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -42,6 +56,8 @@ export function VirtualListGroup<Item>({
       )}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={END_THRESHOLD_IN_SCREENS}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -53,16 +69,17 @@ export function VirtualListGroup<Item>({
 const useThemedStyles = defineStyles(({ colors }) => ({
   content: { padding: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  // FlashList ignores a 1-pixel change in height, so only the last row may have an extra border.
   row: {
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

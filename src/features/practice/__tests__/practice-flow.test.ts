@@ -94,6 +94,48 @@ describe('player', () => {
     ]);
   });
 
+  it('ignores a second tap on Next question', async () => {
+    await startSession({ questions: buildQuestions(3) });
+    await pressButton(CORRECT_OPTION);
+
+    await pressButton('Next question');
+    await pressButton('Next question');
+
+    expect(screen.getByRole('heading', { name: '2 of 3' })).toBeOnTheScreen();
+  });
+
+  it('shows both footer buttons disabled before the last free answer', async () => {
+    await startSession({ questions: [buildQuestion(), buildQuestionPreview({ id: 'locked' })] });
+
+    expect(screen.getByRole('button', { name: 'Unlock next question' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'See results' })).toBeDisabled();
+  });
+
+  it('does not offer the locked question while a free one is unanswered', async () => {
+    const questions = [
+      buildQuestion(),
+      buildQuestion({ id: 'icu', setting: 'ICU' }),
+      buildQuestionPreview({ id: 'locked' }),
+    ];
+    await renderApp({ url: SETUP_URL, content: { questions } });
+    await pressControl('checkbox', 'ICU');
+    await pressButton(/^Start/);
+
+    await pressButton(CORRECT_OPTION);
+
+    expect(screen.queryByText('Unlock next question')).toBeNull();
+  });
+
+  it('shows a bookmark from the player on the question opened from the results', async () => {
+    await startSession();
+    await pressButton('Bookmark question');
+    await finishWithOneMiss();
+
+    await pressButton(/^Question 1/);
+
+    expect(screen.getByRole('button', { name: 'Remove bookmark' })).toBeOnTheScreen();
+  });
+
   it('says so when an answer cannot be saved', async () => {
     const { db } = await startSession();
     await db.run(sql`pragma query_only = on`);

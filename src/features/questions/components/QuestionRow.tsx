@@ -6,11 +6,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { defineStyles } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { splitParagraphs } from '../utils/stem';
@@ -36,12 +37,22 @@ interface QuestionRowProps {
   stem: string;
   /** Replaces the start of the stem, for example with a highlighted match. */
   excerpt?: ReactNode;
+  /** Text set off below the stem, such as a matching option. */
+  detail?: ReactNode;
   caption: string;
   statuses: QuestionStatus[];
   onPress: () => void;
 }
 
-export function QuestionRow({ stem, excerpt, caption, statuses, onPress }: QuestionRowProps) {
+export function QuestionRow({
+  stem,
+  excerpt,
+  detail,
+  caption,
+  statuses,
+  onPress,
+}: QuestionRowProps) {
+  const styles = useThemedStyles();
   const stemText = splitParagraphs(stem).join(' ');
 
   return (
@@ -58,6 +69,13 @@ export function QuestionRow({ stem, excerpt, caption, statuses, onPress }: Quest
         >
           {excerpt ?? stemText}
         </Text>
+        {detail ? (
+          <View style={styles.detail}>
+            <Text variant="footnote" numberOfLines={2}>
+              {detail}
+            </Text>
+          </View>
+        ) : null}
         <Text variant="footnote" color="textMuted">
           {caption}
         </Text>
@@ -71,7 +89,7 @@ export function QuestionRow({ stem, excerpt, caption, statuses, onPress }: Quest
   );
 }
 
-const styles = StyleSheet.create({
+const useThemedStyles = defineStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,5 +98,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  detail: {
+    marginVertical: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.borderStrong,
+  },
   icons: { gap: 2 },
-});
+}));

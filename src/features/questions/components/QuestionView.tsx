@@ -22,16 +22,15 @@ interface QuestionViewProps {
   answer?: Pick<Answer, 'chosenIndex' | 'correct' | 'questionVersion'>;
   /** Omit it to show the key and the rationale even without an answer. */
   onChoose?: (chosenIndex: number) => void;
-  /** The enclosing `Screen`'s scroll view, which moves to the result after a choice. */
+  /** The enclosing `Screen`'s scroll view, which moves to the result when it is revealed. */
   scrollViewRef?: RefObject<ScrollView | null>;
 }
 
 /** A question that reveals its key once it is answered. Give it the question's id as its `key`. */
 export function QuestionView({ question, answer, onChoose, scrollViewRef }: QuestionViewProps) {
   const isMotionReduced = useReducedMotion();
-  const isScrollPendingRef = useRef(false);
-
   const isRevealed = answer !== undefined || !onChoose;
+  const isScrollPendingRef = useRef(!isRevealed);
   const hasChanged = answer !== undefined && answer.questionVersion !== question.version;
 
   useEffect(() => {
@@ -39,7 +38,6 @@ export function QuestionView({ question, answer, onChoose, scrollViewRef }: Ques
   }, [scrollViewRef]);
 
   function chooseOption(index: number) {
-    isScrollPendingRef.current = true;
     announceAnswerResult(
       index === question.correctIndex,
       question.options[question.correctIndex] ?? '',
@@ -48,7 +46,7 @@ export function QuestionView({ question, answer, onChoose, scrollViewRef }: Ques
   }
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent) {
-    if (!isScrollPendingRef.current) return;
+    if (!isRevealed || !isScrollPendingRef.current) return;
     isScrollPendingRef.current = false;
     scrollViewRef?.current?.scrollTo({
       y: nativeEvent.layout.y - PROMPT_ALLOWANCE,

@@ -8,6 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
+import { ReferenceLink } from './ReferenceLink';
+import { ReportButton } from './ReportButton';
 import type { Question } from '../db/question-queries';
 import { splitParagraphs } from '../utils/stem';
 
@@ -19,8 +21,8 @@ interface RationaleProps {
 
 export function Rationale({ question, isCorrect }: RationaleProps) {
   return (
-    <Animated.View entering={FadeInDown.duration(200)}>
-      <Card style={styles.card}>
+    <Animated.View entering={FadeInDown.duration(200)} style={styles.stack}>
+      <Card style={styles.stack}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="heading">
             Rationale
@@ -33,12 +35,14 @@ export function Rationale({ question, isCorrect }: RationaleProps) {
           <Text key={index}>{paragraph}</Text>
         ))}
       </Card>
+      {question.referenceCardId !== null && <ReferenceLink cardId={question.referenceCardId} />}
+      <ReportButton question={question} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  stack: { gap: spacing.sm },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,14 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import { isInList } from '@/db/bulk-sql';
 import type { Database } from '@/db/connection';
-import { modules, questionBodies, questions, questionTexts } from '@/db/schema/content';
+import {
+  modules,
+  questionBodies,
+  questions,
+  questionTexts,
+  referenceCards,
+} from '@/db/schema/content';
 
 /** Returns the downloaded questions among `ids`, retired ones too, in the order of `ids`. */
 export async function readQuestions(db: Database, ids: string[]) {
@@ -24,3 +30,12 @@ export async function readQuestions(db: Database, ids: string[]) {
 }
 
 export type Question = Awaited<ReturnType<typeof readQuestions>>[number];
+
+/** Returns null if the reference card is retired or not downloaded. */
+export async function readCardTitle(db: Database, cardId: string): Promise<string | null> {
+  const [card] = await db
+    .select({ title: referenceCards.title })
+    .from(referenceCards)
+    .where(and(eq(referenceCards.id, cardId), eq(referenceCards.isRetired, false)));
+  return card?.title ?? null;
+}

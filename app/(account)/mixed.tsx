@@ -1,0 +1,1 @@
+export { MixedSetupScreen as default } from '@/features/practice/screens/MixedSetupScreen';

@@ -1,0 +1,1 @@
+export { QuestionBrowserScreen as default } from '@/features/question-browser/screens/QuestionBrowserScreen';

@@ -30,7 +30,7 @@ test('sign-up and onboarding', async ({ page }) => {
   await getHeading(page, 'Connect to finish setting up').waitFor();
   await captureScreen(page, 'first-sync-failed');
   await page.unroute('**/profile');
-  await page.reload();
+  await page.goto('/');
 
   await getHeading(page, 'Step 1 of 3').waitFor();
   await captureScreen(page, 'onboarding-track');

@@ -10,6 +10,7 @@ export type Difficulty = Schemas['Difficulty'];
 export type Entitlement = Schemas['Entitlement'];
 export type ErrorBody = Schemas['Error'];
 export type Figure = Schemas['Figure'];
+export type LinkPurpose = Schemas['LinkPurpose'];
 export type PlanId = Schemas['PlanId'];
 export type Profile = Schemas['Profile'];
 export type RecordKind = Schemas['RecordKind'];

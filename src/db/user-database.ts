@@ -15,3 +15,8 @@ export async function openUserDatabase(driver: SqliteDriver, userId: string) {
   await migrateDatabase(database.db, Object.values(migrationBundle.migrations));
   return database;
 }
+
+/** The database must be closed first. */
+export function deleteUserDatabase(driver: SqliteDriver, userId: string): Promise<void> {
+  return driver.deleteDatabase(getDatabaseFileName(userId));
+}

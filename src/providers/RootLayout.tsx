@@ -47,7 +47,9 @@ export function RootLayout() {
               <Stack.Screen name="welcome" />
               <Stack.Screen name="sign-in" />
               <Stack.Screen name="sign-up" />
+              <Stack.Screen name="email-link" />
             </Stack.Protected>
+            <Stack.Screen name="magic-link" dangerouslySingular />
           </Stack>
           <ToastHost />
         </ThemeProvider>

@@ -5,13 +5,15 @@ import type { SecureStorage } from '@/services/app-services';
 
 const STORAGE_KEY = 'eupnea.session';
 
-type SessionEndReason = 'signedOut' | 'expired';
+type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
   /** False until the stored session has been read. */
   isRestored: boolean;
   session: Session | null;
   endReason: SessionEndReason | null;
+  /** True while a request to delete the account got no response, and so may have succeeded. */
+  isDeletionUnconfirmed: boolean;
   restoreSession: () => Promise<void>;
   saveSession: (session: Session) => Promise<void>;
   endSession: (reason: SessionEndReason) => Promise<void>;
@@ -22,6 +24,7 @@ export function createSessionStore(storage: SecureStorage) {
     isRestored: false,
     session: null,
     endReason: null,
+    isDeletionUnconfirmed: false,
 
     async restoreSession() {
       try {
@@ -33,12 +36,16 @@ export function createSessionStore(storage: SecureStorage) {
     },
 
     async saveSession(session) {
-      await storage.setItem(STORAGE_KEY, JSON.stringify(session));
+      // State first, so that a refusal of the previous session cannot delete the stored one.
       set({ session, endReason: null });
+      await storage.setItem(STORAGE_KEY, JSON.stringify(session));
     },
 
-    async endSession(endReason) {
-      set({ session: null, endReason });
+    async endSession(reason) {
+      set(({ isDeletionUnconfirmed }) => ({
+        session: null,
+        endReason: reason === 'expired' && isDeletionUnconfirmed ? 'deleted' : reason,
+      }));
       await storage.deleteItem(STORAGE_KEY);
     },
   }));

@@ -1,8 +1,11 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/api-error';
+import type { LinkPurpose } from '@/api/types';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenIntro } from '@/components/layout/ScreenIntro';
 import { Header } from '@/components/navigation/Header';
@@ -25,8 +28,10 @@ interface CredentialsFormProps {
 }
 
 export function CredentialsForm({ isNewAccount, title, message, children }: CredentialsFormProps) {
-  const authenticate = useAuthenticate(isNewAccount ? '/auth/signup' : '/auth/login');
-  const { control, handleSubmit, setFocus } = useForm<Credentials>({
+  const { sendCredentials, isSending, error } = useAuthenticate(
+    isNewAccount ? '/auth/signup' : '/auth/login',
+  );
+  const { control, getValues, handleSubmit, setFocus } = useForm<Credentials>({
     resolver: standardSchemaResolver(isNewAccount ? signUpSchema : signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -34,7 +39,11 @@ export function CredentialsForm({ isNewAccount, title, message, children }: Cred
   const passwordField = useTextField(control, 'password');
 
   const actionLabel = isNewAccount ? 'Create account' : 'Sign in';
-  const submitForm = handleSubmit((credentials) => authenticate.mutate(credentials));
+  const submitForm = handleSubmit((credentials) => sendCredentials(credentials));
+
+  function openLinkRequest(purpose: LinkPurpose) {
+    router.push({ pathname: '/email-link', params: { purpose, email: getValues('email') } });
+  }
 
   return (
     <Screen
@@ -42,12 +51,10 @@ export function CredentialsForm({ isNewAccount, title, message, children }: Cred
       header={<Header title={actionLabel} />}
       footer={
         <>
-          {authenticate.error && (
-            <Banner tone="danger" message={getAuthErrorMessage(authenticate.error)} />
-          )}
+          {error && <Banner tone="danger" message={getAuthErrorMessage(error)} />}
           <Button
-            label={hasErrorCode(authenticate.error, 'unreachable') ? 'Try again' : actionLabel}
-            isLoading={authenticate.isPending}
+            label={hasErrorCode(error, 'unreachable') ? 'Try again' : actionLabel}
+            isLoading={isSending}
             onPress={submitForm}
           />
         </>
@@ -65,6 +72,19 @@ export function CredentialsForm({ isNewAccount, title, message, children }: Cred
         label="Password"
         isNew={isNewAccount}
         onSubmitEditing={submitForm}
+      />
+      {!isNewAccount && (
+        <Button
+          label="Forgot password?"
+          variant="text"
+          onPress={() => openLinkRequest('setPassword')}
+        />
+      )}
+      <Button
+        label="Email me a sign-in link"
+        variant="secondary"
+        icon={Mail}
+        onPress={() => openLinkRequest('signIn')}
       />
       {children}
     </Screen>

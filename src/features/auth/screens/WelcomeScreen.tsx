@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,11 +13,11 @@ import { useRuntime } from '@/store/runtime-context';
 import { spacing } from '@/theme/tokens';
 
 /** The height that the logo, the text and the buttons need. */
-const RESERVED_HEIGHT = 450;
+const RESERVED_HEIGHT = 500;
 
 export function WelcomeScreen() {
   const { sessionStore } = useRuntime();
-  const hasSessionExpired = useStore(sessionStore, (state) => state.endReason === 'expired');
+  const endReason = useStore(sessionStore, (state) => state.endReason);
   const { height } = useWindowDimensions();
   const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT));
 
@@ -24,11 +25,23 @@ export function WelcomeScreen() {
     <Screen
       footer={
         <>
-          {hasSessionExpired && (
+          {endReason === 'deleted' && (
+            <Banner
+              tone="success"
+              icon={CircleCheck}
+              message="Your account and its data are deleted."
+            />
+          )}
+          {endReason === 'expired' && (
             <Banner message="Please sign in again. Your progress is safe on this phone." />
           )}
           <Button label="Create a free account" onPress={() => router.push('/sign-up')} />
           <Button label="Sign in" variant="secondary" onPress={() => router.push('/sign-in')} />
+          <Button
+            label="Email me a sign-in link"
+            variant="text"
+            onPress={() => router.push('/email-link')}
+          />
         </>
       }
     >

@@ -4,7 +4,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .check(
     z.trim(),
@@ -14,12 +14,16 @@ export const emailSchema = z
     z.regex(z.regexes.email, 'Enter an email like name@example.com.'),
   );
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .check(
     z.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
     z.maxLength(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
   );
+
+export const linkRequestSchema = z.object({ email: emailSchema });
+
+export const setPasswordSchema = z.object({ password: newPasswordSchema });
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+import { createAccount, generateEmail } from './support/accounts';
+import { fillCredentials, getButton, getHeading, waitForSync } from './support/actions';
+import { test } from './support/fixtures';
+import { openMailedLink, sendLink } from './support/mail';
+
+test('a mailed link creates an account, and works once', async ({ page, secondPage }) => {
+  const email = generateEmail();
+  await page.goto('/');
+  await getButton(page, 'Email me a sign-in link').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await sendLink(page);
+
+  await openMailedLink(page, email);
+  await expect(getHeading(page, 'Step 1 of 3')).toBeVisible();
+
+  await openMailedLink(secondPage, email);
+  await expect(getHeading(secondPage, 'This link has expired or was used')).toBeVisible();
+});
+
+test('a forgotten password is replaced through a mailed link', async ({ page, secondPage }) => {
+  const { email } = await createAccount();
+  await page.goto('/sign-in');
+  await fillCredentials(page, email, '');
+  await getButton(page, 'Forgot password?').click();
+  await sendLink(page);
+
+  await openMailedLink(page, email);
+  await page.getByRole('textbox', { name: 'New password' }).fill('a new password');
+  await getButton(page, 'Save password').click();
+  await waitForSync(page);
+
+  await secondPage.goto('/sign-in');
+  await fillCredentials(secondPage, email, 'a new password');
+  await getButton(secondPage, 'Sign in').click();
+  await expect(secondPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+});

@@ -1,0 +1,223 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildProfile, SESSION, USER_ID } from '@test/factories';
+import { advanceTime, fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { ErrorResponse, type StubRequest } from '@test/stub-api';
+
+const SIGN_IN_LINK = '/magic-link?purpose=signIn&code=code-1';
+const PASSWORD_LINK = '/magic-link?purpose=setPassword&code=code-2';
+const LINK_SESSION = {
+  ...SESSION,
+  accessToken: 'link-access',
+  refreshToken: 'link-refresh',
+  isPasswordCleared: false,
+};
+
+const api = {
+  'POST /auth/magic/request': () => ({}),
+  'POST /auth/magic/inspect': () => ({ userId: USER_ID, email: 'student@example.com' }),
+  'POST /auth/magic/verify': () => LINK_SESSION,
+  'PUT /account/password': () => ({}),
+};
+const refuseLink = () => new ErrorResponse(401, 'invalid_link');
+const expiredLinkApi = {
+  ...api,
+  'POST /auth/magic/inspect': refuseLink,
+  'POST /auth/magic/verify': refuseLink,
+};
+
+function filterRequests(requests: StubRequest[], route: string): StubRequest[] {
+  return requests.filter((request) => request.route === route);
+}
+
+/** Delivers a link to the running app, as the operating system does. */
+async function openDeepLink(path: string): Promise<void> {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  await act(async () => listener?.({ url: `eupnea:/${path}` }));
+  await advanceTime();
+}
+
+describe('requesting a link', () => {
+  it('sends a normalized email, and sends it again on request', async () => {
+    const { requests } = await renderApp({ isSignedIn: false, api });
+    await pressButton('Email me a sign-in link');
+    await fillField('Email', ' Student@Example.com');
+    await pressButton('Send link');
+
+    await pressButton('Resend link');
+
+    const body = { email: 'student@example.com', purpose: 'signIn' };
+    expect(requests).toMatchObject([{ body }, { body }]);
+  });
+
+  it('carries the typed email to Forgot password', async () => {
+    const { requests } = await renderApp({ url: '/sign-in', isSignedIn: false, api });
+    await fillField('Email', 'student+rt@example.com');
+    await pressButton('Forgot password?');
+
+    await pressButton('Send link');
+
+    expect(requests[0]?.body).toEqual({ email: 'student+rt@example.com', purpose: 'setPassword' });
+  });
+
+  it('explains the rate limit', async () => {
+    await renderApp({
+      url: '/email-link?email=student@example.com',
+      isSignedIn: false,
+      api: { 'POST /auth/magic/request': () => new ErrorResponse(429, 'rate_limited') },
+    });
+
+    await pressButton('Send link');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Too many links requested/);
+  });
+});
+
+describe('a link opened while signed out', () => {
+  it('signs in from a cold start, using the code once', async () => {
+    const { requests } = await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api });
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(filterRequests(requests, 'POST /auth/magic/verify')).toMatchObject([
+      { body: { code: 'code-1' } },
+    ]);
+  });
+
+  it('signs in from a warm start', async () => {
+    await renderApp({ url: '/email-link', isSignedIn: false, api });
+
+    await openDeepLink(SIGN_IN_LINK);
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('offers a new link for the same purpose when it has expired', async () => {
+    await renderApp({ url: PASSWORD_LINK, isSignedIn: false, api: expiredLinkApi });
+
+    await pressButton('Get a new link');
+
+    expect(screen.getByText('Forgot your password?')).toBeOnTheScreen();
+  });
+
+  it('leaves an expired link for Welcome', async () => {
+    await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api: expiredLinkApi });
+
+    await pressButton('Not now');
+
+    expect(screen.getByRole('button', { name: 'Create a free account' })).toBeOnTheScreen();
+  });
+
+  it('accepts a second link over an expired one', async () => {
+    const verifyCode = jest.fn().mockImplementationOnce(refuseLink).mockReturnValue(LINK_SESSION);
+    await renderApp({
+      url: PASSWORD_LINK,
+      isSignedIn: false,
+      api: { 'POST /auth/magic/verify': verifyCode },
+    });
+
+    await openDeepLink(SIGN_IN_LINK);
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('retries after a network failure', async () => {
+    const verifyCode = jest.fn().mockRejectedValueOnce(new Error()).mockReturnValue(LINK_SESSION);
+    await renderApp({
+      url: SIGN_IN_LINK,
+      isSignedIn: false,
+      api: { 'POST /auth/magic/verify': verifyCode },
+    });
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('says that the earlier password was cleared, and offers to set one', async () => {
+    await renderApp({
+      url: SIGN_IN_LINK,
+      isSignedIn: false,
+      api: { 'POST /auth/magic/verify': () => ({ ...LINK_SESSION, isPasswordCleared: true }) },
+    });
+
+    expect(screen.getByText(/we cleared the earlier password/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('New password')).toBeOnTheScreen();
+  });
+});
+
+describe('a link for another account', () => {
+  const otherAccount = { userId: 'other-user', email: 'other@example.com' };
+  const otherAccountApi = {
+    'POST /auth/magic/inspect': () => otherAccount,
+    'POST /auth/magic/verify': () => ({ ...LINK_SESSION, userId: otherAccount.userId }),
+    'GET /profile': ({ authorization }: StubRequest) =>
+      buildProfile(authorization === 'Bearer link-access' ? otherAccount : {}),
+  };
+
+  it('stays unused when the student declines to switch', async () => {
+    const { requests } = await renderApp({ url: '/profile', api: otherAccountApi });
+    await openDeepLink(SIGN_IN_LINK);
+
+    await pressButton('Not now');
+
+    expect(screen.getByText('student@example.com')).toBeOnTheScreen();
+    expect(filterRequests(requests, 'POST /auth/magic/verify')).toEqual([]);
+  });
+
+  it('switches after confirmation, and revokes the previous session', async () => {
+    const { requests } = await renderApp({ url: '/about', api: otherAccountApi });
+    await openDeepLink(SIGN_IN_LINK);
+
+    await pressButton('Switch accounts');
+
+    await pressControl('tab', 'Profile');
+    expect(screen.getByText('other@example.com')).toBeOnTheScreen();
+    expect(filterRequests(requests, 'POST /auth/logout')).toMatchObject([
+      { body: { refreshToken: 'refresh-1' } },
+    ]);
+  });
+});
+
+describe('changing the password', () => {
+  async function submitNewPassword(): Promise<void> {
+    await openDeepLink(PASSWORD_LINK);
+    await fillField('New password', 'a new password');
+    await pressButton('Save password');
+  }
+
+  it('saves it with the token that the link yielded', async () => {
+    const { requests } = await renderApp({ url: '/profile', api });
+    await pressButton('Change password');
+    await pressButton('Send link');
+
+    await submitNewPassword();
+
+    expect(filterRequests(requests, 'PUT /account/password')).toMatchObject([
+      { authorization: 'Bearer link-access', body: { password: 'a new password' } },
+    ]);
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('removes Check your email from the history', async () => {
+    await renderApp({ url: '/profile', api });
+    await pressButton('Change password');
+    await pressButton('Send link');
+
+    await submitNewPassword();
+
+    expect(screen.queryByText('Check your email', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('offers a new link when the token expired before saving', async () => {
+    const refuseToken = () => new ErrorResponse(401, 'invalid_token');
+    const { services } = await renderApp({ api: { ...api, 'PUT /account/password': refuseToken } });
+    const openConnection = jest.spyOn(services.sqlite, 'openConnection');
+    await submitNewPassword();
+
+    await pressButton('Get a new link');
+
+    expect(screen.getByRole('button', { name: 'Send link' })).toBeOnTheScreen();
+    expect(openConnection).not.toHaveBeenCalled();
+  });
+});

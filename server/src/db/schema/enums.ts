@@ -6,7 +6,8 @@ export const trackEnum = pgEnum('track', vocabulary.TRACKS);
 export const difficultyEnum = pgEnum('difficulty', vocabulary.DIFFICULTIES);
 export const cognitiveLevelEnum = pgEnum('cognitive_level', vocabulary.COGNITIVE_LEVELS);
 export const settingEnum = pgEnum('setting', vocabulary.SETTINGS);
-export const blueprintSectionEnum = pgEnum('blueprint_section', vocabulary.BLUEPRINT_SECTIONS);
+/** Not named blueprint_section: Adminer takes a type name that contains "int" for a number. */
+export const blueprintSectionEnum = pgEnum('exam_section', vocabulary.BLUEPRINT_SECTIONS);
 export const outlineCodeEnum = pgEnum('outline_code', vocabulary.OUTLINE_CODES);
 export const referenceCardKindEnum = pgEnum('reference_card_kind', vocabulary.REFERENCE_CARD_KINDS);
 export const answerSourceEnum = pgEnum('answer_source', vocabulary.ANSWER_SOURCES);

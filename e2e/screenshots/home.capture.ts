@@ -1,7 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
+
+import { getResponseData } from '@/api/api-error';
 
 import { captureScreen } from './capture-screen';
-import { createAccount } from '../support/accounts';
+import { createAccount, type TestAccount } from '../support/accounts';
 import { getButton, getHeading, getText, setAirplaneMode, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
 import { getRelativeDate, pushStudyDays, setMorningClock } from '../support/study-history';
@@ -16,32 +18,50 @@ async function scrollToTop(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView());
 }
 
-async function answerChallengeQuestion(page: Page, position: number): Promise<void> {
-  await getHeading(page, `${position} of 5`).waitFor();
-  await getButton(page, /^A\. /).click();
-  await getHeading(page, 'Rationale').waitFor();
+async function fetchChallengeKeys({ api }: TestAccount): Promise<number[]> {
+  const date = getRelativeDate(0);
+  const { questionIds } = getResponseData(await api.GET('/daily', { params: { query: { date } } }));
+  const { questions } = getResponseData(
+    await api.GET('/content', { params: { query: { since: 0 } } }),
+  );
+  return questionIds.flatMap((id) =>
+    questions.flatMap((item) => (item.id === id && !item.isLocked ? item.correctIndex : [])),
+  );
 }
 
 test('the first day', async ({ page }) => {
+  const account = await createAccount({ profile: { dailyGoal: 5 } });
+  const correctIndexes = await fetchChallengeKeys(account);
+
+  /** Misses the second question only. */
+  async function answerChallengeQuestion(position: number): Promise<void> {
+    const correctIndex = correctIndexes[position - 1] ?? 0;
+    await getHeading(page, `${position} of 5`).waitFor();
+    await getButton(page, /^[A-F]\. /)
+      .nth(position === 2 ? (correctIndex + 1) % 4 : correctIndex)
+      .click();
+    await getHeading(page, 'Rationale').waitFor();
+  }
+
   await setMorningClock(page);
-  await signIn(page, await createAccount({ profile: { dailyGoal: 5 } }));
+  await signIn(page, account);
   await captureScreen(page, 'home-new');
   await getButton(page, /^Milestones/).click();
   await captureScreen(page, 'milestones-new');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Daily Challenge/).click();
-  await answerChallengeQuestion(page, 1);
+  await answerChallengeQuestion(1);
   await page.goto('/');
   await getText(page, '1 of 5 answered').waitFor();
   await captureScreen(page, 'home-challenge-started');
 
   await getButton(page, /^Daily Challenge/).click();
   for (const position of [2, 3, 4]) {
-    await answerChallengeQuestion(page, position);
+    await answerChallengeQuestion(position);
     await getButton(page, 'Next question').click();
   }
-  await answerChallengeQuestion(page, 5);
+  await answerChallengeQuestion(5);
   await getText(page, 'Daily goal met').waitFor();
   await captureScreen(page, 'celebration');
   await getButton(page, 'See results').click();

@@ -13,7 +13,7 @@ import { type Achievements, chooseCelebration } from '../utils/celebration';
 
 /**
  * Keeps the Streak record and the milestones current, and calls `onRecordsSaved` if it saves any.
- * It runs in the background and holds no long transaction, so a tap waits for one statement at most.
+ * It runs in the background and reads outside a transaction, so a tap never waits for a whole run.
  */
 export async function createProgressTracker(
   { db, entitlementStore }: Pick<Account, 'db' | 'entitlementStore'>,

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { DAYS_PER_WEEK, getLocalDate, listDates } from '@/lib/dates';
 
-export interface CalendarMonth {
+interface CalendarMonth {
   title: string;
   dates: string[];
   /** Rows from Sunday to Saturday. A cell outside the month is null. */

@@ -21,7 +21,7 @@ const MILESTONES = [
   { code: 'first-exam', title: 'First exam', metric: 'finishedExamCount', threshold: 1 },
 ] as const;
 
-export type MilestoneDefinition = (typeof MILESTONES)[number];
+type MilestoneDefinition = (typeof MILESTONES)[number];
 export type MilestoneStatus = MilestoneDefinition & { earnedAt: string | null };
 
 export function listMilestoneStatuses(records: Milestone[]): MilestoneStatus[] {

@@ -50,7 +50,7 @@ it('explains the method', async () => {
 it('tells a free account from the start that its questions are too few', async () => {
   await renderApp({ url: '/readiness', content: { questions: buildQuestions(30) } });
 
-  expect(screen.getByText(/needs 50 .* The free plan has 30/)).toBeOnTheScreen();
+  expect(screen.getByText(/needs 50 .* The free plan has only 30/)).toBeOnTheScreen();
 });
 
 it('offers full access once every free question is answered', async () => {

@@ -54,7 +54,7 @@ describe('thresholds', () => {
 
     expect(readiness.estimate).toBeNull();
     expect(describeShortfall(readiness, 'full')).toBe(
-      'Answer 4 new questions to see your estimate, with 1 in Devices and 3 in Clinical judgment.',
+      'Answer 4 new questions to see your estimate, with at least 1 in Devices and 3 in Clinical judgment.',
     );
   });
 

@@ -40,12 +40,17 @@ export function ReadinessHero({ readiness }: { readiness: Readiness }) {
           accessibilityLabel={`${total.attemptCount} of ${requiredCount} questions answered`}
         />
       }
+      footer={
+        <Text variant="callout" color="onHero">
+          {describeShortfall(readiness, accessLevel)}
+        </Text>
+      }
     >
       <Text variant="heading" color="onHero">
         No estimate yet
       </Text>
       <Text variant="footnote" color="onHeroMuted">
-        {describeShortfall(readiness, accessLevel)}
+        Your first try at each question counts.
       </Text>
     </HeroCard>
   );

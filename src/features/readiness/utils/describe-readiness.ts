@@ -39,7 +39,7 @@ export function describeEstimate({ range, parts }: Estimate, passLinePercent: nu
 
 function describeUnreachableEstimate(openCount: number, accessLevel: AccessLevel): string {
   if (accessLevel === 'free') {
-    return `${REQUIREMENT} The free plan has ${formatCount(openCount, 'question')}, so it takes full access.`;
+    return `${REQUIREMENT} The free plan has only ${openCount}, so you’d need full access.`;
   }
   return accessLevel === 'unverified'
     ? `${REQUIREMENT} Connect so that we can confirm your plan and reopen them.`
@@ -63,5 +63,5 @@ export function describeShortfall(readiness: Readiness, accessLevel: AccessLevel
   const list = [shortfalls.slice(0, -1).join(', '), shortfalls.at(-1)]
     .filter(Boolean)
     .join(' and ');
-  return `${instruction}, with ${list}.`;
+  return `${instruction}, with at least ${list}.`;
 }

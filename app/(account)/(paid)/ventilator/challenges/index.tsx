@@ -1,0 +1,1 @@
+export { ChallengeListScreen as default } from '@/features/ventilator/screens/ChallengeListScreen';

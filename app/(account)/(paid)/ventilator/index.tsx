@@ -1,0 +1,1 @@
+export { VentilatorLabScreen as default } from '@/features/ventilator/screens/VentilatorLabScreen';

@@ -1,0 +1,104 @@
+import { type Challenge, CHALLENGES } from '../utils/challenges';
+import { judgeChallenge } from '../utils/judge-challenge';
+import { solveBreath } from '../utils/lung-model';
+import {
+  type ControlName,
+  DEFAULT_SETTINGS,
+  type LabSettings,
+  listControlValues,
+} from '../utils/settings';
+
+const SOLUTIONS: Record<string, Partial<LabSettings>> = {
+  'correct-paco2': { rate: 15 },
+  'high-peak': { inspiratoryFlow: 45 },
+  'ards-volume': { tidalVolume: 420, rate: 24 },
+  'copd-auto-peep': { rate: 16, inspiratoryFlow: 60, pauseTime: 0 },
+  'severe-asthma': { tidalVolume: 500, rate: 12 },
+  'falling-compliance': { inspiratoryPressure: 14 },
+  'short-inspiration': { inspiratoryTime: 1.2 },
+  'mean-pressure': { peep: 14, inspiratoryTime: 1 },
+};
+
+/** Stated apart from the goals and safety limits, and on some values that neither one checks. */
+const PLAUSIBLE_RANGES = [
+  ['tidalVolume', 280, 560],
+  ['rate', 10, 35],
+  ['peep', 5, 18],
+  ['inspiratoryFlow', 35, 80],
+  ['pauseTime', 0, 0.5],
+  ['plateauPressure', 10, 30],
+  ['drivingPressure', 5, 15],
+  ['autoPeep', 0, 3],
+  ['expiratoryRatio', 1, 8],
+  ['alveolarVentilation', 3.5, 7.5],
+] as const;
+const DEAD_SPACE_ML = 150;
+
+/** Judges every combination of slider positions. */
+function findSolutions({ controls, goals, initialSettings }: Challenge): LabSettings[] {
+  function searchControls(
+    settings: LabSettings,
+    [name, ...otherNames]: ControlName[],
+  ): LabSettings[] {
+    if (!name) return judgeChallenge(goals, settings).isSolved ? [settings] : [];
+    return listControlValues(name).flatMap((value) =>
+      searchControls({ ...settings, [name]: value }, otherNames),
+    );
+  }
+  return searchControls(initialSettings, controls);
+}
+
+it('lists a solution for each of the eight challenges', () => {
+  expect(CHALLENGES.map(({ id }) => id)).toEqual(Object.keys(SOLUTIONS));
+});
+
+describe.each(CHALLENGES)('$id', (challenge) => {
+  const solutions = findSolutions(challenge);
+
+  it('starts unsolved', () => {
+    expect(judgeChallenge(challenge.goals, challenge.initialSettings).isSolved).toBe(false);
+  });
+
+  it('accepts its solution, which its own sliders can reach', () => {
+    expect(solutions).toContainEqual({ ...challenge.initialSettings, ...SOLUTIONS[challenge.id] });
+  });
+
+  it('accepts only clinically plausible settings', () => {
+    const violations = solutions.flatMap((settings) => {
+      const breath = solveBreath(settings);
+      const alveolarVentilation = ((breath.tidalVolume - DEAD_SPACE_ML) * settings.rate) / 1000;
+      const values = { ...settings, ...breath, alveolarVentilation };
+      return PLAUSIBLE_RANGES.filter(
+        ([name, min, max]) => values[name] < min - 0.001 || values[name] > max + 0.001,
+      ).map(([name]) => `${name} ${values[name]}`);
+    });
+
+    expect(violations).toEqual([]);
+  });
+});
+
+describe('judgeChallenge', () => {
+  it('judges the value that the monitor shows', () => {
+    // The unrounded peak is 20.3 cm H₂O.
+    const settings = { ...DEFAULT_SETTINGS, tidalVolume: 470, rate: 6 };
+
+    const { results } = judgeChallenge(
+      [{ label: 'Peak', reading: 'peakPressure', max: 20 }],
+      settings,
+    );
+
+    expect(results[0]).toEqual({ label: 'Peak', valueText: '20 cm H₂O', isMet: true });
+  });
+
+  it.each([
+    [{ tidalVolume: 570 }, 'Safe volume, 4–8 mL/kg', '570 mL'],
+    [{ peep: 23 }, 'Safe plateau, up to 30', '31 cm H₂O'],
+    [{ resistance: 50, rate: 25 }, 'Safe auto-PEEP, up to 5', '12.8 cm H₂O'],
+    [{ rate: 35 }, 'Safe I:E, not inverse', '1.2:1'],
+    [{ pauseTime: 1 }, 'Safe inspiration, 0.5–1.5 s', '1.64 s'],
+  ])('names the safety limit that %j breaks', (overrides, label, valueText) => {
+    const { unmetResults } = judgeChallenge([], { ...DEFAULT_SETTINGS, ...overrides });
+
+    expect(unmetResults).toMatchObject([{ label, valueText }]);
+  });
+});

@@ -1,0 +1,73 @@
+import { type Breath, solveBreath } from './lung-model';
+import {
+  formatReadingWithUnit,
+  MAX_AUTO_PEEP,
+  MAX_PLATEAU_PRESSURE,
+  type ReadingName,
+  roundReading,
+} from './readings';
+import type { LabSettings } from './settings';
+
+/** The predicted body weight of the patient in every challenge. */
+export const BODY_WEIGHT_KG = 70;
+
+/** `min` and `max` are inclusive bounds on the reading as the monitor rounds it. */
+export interface Goal {
+  label: string;
+  reading: ReadingName;
+  min?: number;
+  max?: number;
+}
+
+export interface GoalResult {
+  label: string;
+  valueText: string;
+  isMet: boolean;
+}
+
+/** These apply to every challenge, so that a harmful setting cannot solve one. */
+const SAFETY_LIMITS: Goal[] = [
+  {
+    label: 'Safe volume, 4–8 mL/kg',
+    reading: 'tidalVolume',
+    min: 4 * BODY_WEIGHT_KG,
+    max: 8 * BODY_WEIGHT_KG,
+  },
+  {
+    label: `Safe plateau, up to ${MAX_PLATEAU_PRESSURE}`,
+    reading: 'plateauPressure',
+    max: MAX_PLATEAU_PRESSURE,
+  },
+  { label: `Safe auto-PEEP, up to ${MAX_AUTO_PEEP}`, reading: 'autoPeep', max: MAX_AUTO_PEEP },
+  { label: 'Safe I:E, not inverse', reading: 'expiratoryRatio', min: 1 },
+  {
+    label: 'Safe inspiration, 0.5–1.5 s',
+    reading: 'inspiratoryTime',
+    min: 0.5,
+    max: 1.5,
+  },
+];
+
+const SAFE_RESULT: GoalResult = { label: 'Within safety limits', valueText: 'Yes', isMet: true };
+
+function judgeGoal(goal: Goal, breath: Breath): GoalResult {
+  const { label, reading, min = -Infinity, max = Infinity } = goal;
+  const value = roundReading(breath, reading);
+  return {
+    label,
+    valueText: formatReadingWithUnit(breath, reading),
+    isMet: value >= min && value <= max,
+  };
+}
+
+/** Returns a result for each of `goals`, then the first broken safety limit or `SAFE_RESULT`. */
+export function judgeChallenge(goals: Goal[], settings: LabSettings) {
+  const breath = solveBreath(settings);
+  const violation = SAFETY_LIMITS.map((limit) => judgeGoal(limit, breath)).find(
+    ({ isMet }) => !isMet,
+  );
+  const results = [...goals.map((goal) => judgeGoal(goal, breath)), violation ?? SAFE_RESULT];
+  const unmetResults = results.filter(({ isMet }) => !isMet);
+
+  return { results, unmetResults, isSolved: unmetResults.length === 0 };
+}

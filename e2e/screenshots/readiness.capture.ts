@@ -39,7 +39,10 @@ async function createStudent(isPaid: boolean, answerCount: number) {
 for (const { name, isPaid, answerCount } of STUDENTS) {
   test(`readiness: ${name}`, async ({ page }) => {
     await signIn(page, await createStudent(isPaid, answerCount));
-    await page.goto('/readiness');
+    const card = getButton(page, /^Readiness/);
+    await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await captureScreen(page, `readiness-card-${name}`);
+    await card.click();
     await getHeading(page, 'First-try accuracy by section').waitFor();
     await captureScreen(page, `readiness-${name}`);
     if (name !== 'estimate') return;

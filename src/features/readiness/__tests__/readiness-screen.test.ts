@@ -6,7 +6,7 @@ import { buildAnswer, buildQuestions } from '@test/factories';
 import { pressButton, renderApp } from '@test/render-app';
 
 /** Each section has 10 correct answers in Oxygen Therapy and 5 misses in Mechanical Ventilation. */
-function renderEstimate({ isPaid = true } = {}) {
+function renderEstimate({ url = '/readiness', isPaid = true } = {}) {
   const questions = BLUEPRINT_SECTIONS.flatMap((blueprint) => [
     ...buildQuestions(10, { blueprint }, `oxygen-${blueprint}`),
     ...buildQuestions(5, { blueprint, moduleId: 'ventilation', isFree: false }, blueprint),
@@ -14,8 +14,16 @@ function renderEstimate({ isPaid = true } = {}) {
   const answers = questions.map(({ id, moduleId }) =>
     buildAnswer({ questionId: id, correct: moduleId !== 'ventilation' }),
   );
-  return renderApp({ url: '/readiness', isPaid, content: { questions }, records: { answers } });
+  return renderApp({ url, isPaid, content: { questions }, records: { answers } });
 }
+
+it('opens from a card on Home that states the range', async () => {
+  await renderEstimate({ url: '/' });
+
+  await pressButton(/^Readiness: 55–76%/);
+
+  expect(screen.getByRole('heading', { name: 'What would help most' })).toBeOnTheScreen();
+});
 
 it('shows the estimate as a range beside the pass line', async () => {
   await renderEstimate();

@@ -4,7 +4,7 @@ export const CONFIDENCE_PERCENT = 90;
 /** The standard normal quantile of a two-sided interval at `CONFIDENCE_PERCENT`. */
 const Z_SCORE = 1.645;
 
-export type SectionSample = Pick<SectionCounts, 'weight' | 'attemptCount' | 'correctCount'>;
+type SectionSample = Pick<SectionCounts, 'weight' | 'attemptCount' | 'correctCount'>;
 
 export interface ScoreRange {
   scorePercent: number;

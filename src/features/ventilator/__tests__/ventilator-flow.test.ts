@@ -119,6 +119,18 @@ describe('challenges', () => {
     expect(screen.getByLabelText('Peak 47 cm H₂O, high')).toBeOnTheScreen();
   });
 
+  it('returns to the list after the last challenge', async () => {
+    await renderApp({ url: '/ventilator/challenges/mean-pressure', isPaid: true });
+    moveSlider('peep', 15);
+    await pressButton('Check settings');
+
+    await pressButton('All challenges');
+
+    expect(screen.getByRole('button', { name: 'Lift the oxygenation' })).toHaveTextContent(
+      /Solved/,
+    );
+  });
+
   it('queues a challenge solved offline', async () => {
     const { db } = await solveFirstChallenge();
 

@@ -26,6 +26,8 @@ interface ScreenProps {
    */
   layout?: 'scroll' | 'form' | 'numberForm' | 'fixed';
   scrollViewRef?: Ref<ScrollView>;
+  /** A new value remounts the scrolling content, which returns it to the top. */
+  contentKey?: string;
 }
 
 export function Screen({
@@ -34,6 +36,7 @@ export function Screen({
   children,
   layout = 'scroll',
   scrollViewRef,
+  contentKey,
 }: ScreenProps) {
   const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
@@ -57,9 +60,10 @@ export function Screen({
   return (
     <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
       {header}
-      {layout === 'scroll' && <ScrollView ref={scrollViewRef} {...scrollProps} />}
+      {layout === 'scroll' && <ScrollView key={contentKey} ref={scrollViewRef} {...scrollProps} />}
       {isForm && (
         <KeyboardAwareScrollView
+          key={contentKey}
           bottomOffset={footerHeight + toolbarHeight + spacing.xxl}
           {...scrollProps}
         />

@@ -1,0 +1,1 @@
+export { BloodGasScreen as default } from '@/features/blood-gas/screens/BloodGasScreen';

@@ -1,0 +1,49 @@
+import { createSeededRandom } from '@test/seeded-random';
+
+import { CASE_LABELS, generateCase } from '../utils/generate-case';
+import { interpretBloodGas } from '../utils/interpret-blood-gas';
+import { gradeChoices } from '../utils/practice-questions';
+import { buildWalkthroughSteps } from '../utils/walkthrough-steps';
+
+function generateCases(caseCount: number, label?: string) {
+  const random = createSeededRandom(1);
+  return Array.from({ length: caseCount }, () => generateCase(random, label));
+}
+
+const cases = generateCases(450);
+
+it.each(CASE_LABELS)('generates unambiguous cases of %s', (label) => {
+  for (const gas of generateCases(15, label))
+    expect(interpretBloodGas(gas)).toMatchObject({ label, mixedDisorderReason: undefined });
+});
+
+it('obeys the Henderson–Hasselbalch equation to two decimal places', () => {
+  for (const { ph, paco2MmHg, hco3MeqPerL } of cases)
+    expect(ph).toBeCloseTo(6.1 + Math.log10(hco3MeqPerL / (0.03 * paco2MmHg)), 2);
+});
+
+it('keeps PaO₂ below the alveolar PO₂ at sea level', () => {
+  for (const { fio2, paco2MmHg, pao2MmHg } of cases)
+    expect(pao2MmHg).toBeLessThan(713 * fio2 - paco2MmHg / 0.8);
+});
+
+it('spreads cases evenly over 15 labels', () => {
+  const labels = cases.map((gas) => interpretBloodGas(gas).label);
+  const counts = CASE_LABELS.map((label) => labels.filter((other) => other === label).length);
+
+  expect(counts).toHaveLength(15);
+  expect(Math.min(...counts)).toBeGreaterThan(15);
+  expect(Math.max(...counts)).toBeLessThan(45);
+});
+
+it('has a correct option at every walkthrough step', () => {
+  const correctIndexes = cases.flatMap(buildWalkthroughSteps).map((step) => step.correctIndex);
+
+  expect(correctIndexes).not.toContain(-1);
+});
+
+it('has a correct option for every practice question', () => {
+  const grades = cases.flatMap((gas) => gradeChoices(gas, {}));
+
+  expect(grades.map((grade) => grade.correctLabel)).not.toContain(undefined);
+});

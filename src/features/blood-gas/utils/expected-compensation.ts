@@ -1,0 +1,104 @@
+import { type NumberRange, roundDecimal } from '@/lib/decimals';
+
+import { BASELINE_GAS, type BloodGas, getLevel } from './blood-gas';
+import type { AcidBaseClassification } from './classify-acid-base';
+import { calculateAlkalosisPaco2, calculateWintersPaco2 } from './equations';
+
+export const PACO2_TOLERANCE_MM_HG = 2;
+const HCO3_TOLERANCE_MEQ_PER_L = 2;
+/** Renal compensation stops at 12 to 15 mEq/L, however low the PaCO₂ falls. */
+const MIN_EXPECTED_HCO3_MEQ_PER_L = 14;
+
+/** The change in HCO₃⁻, in mEq/L, for each 10 mm Hg that PaCO₂ rises or falls. */
+const HCO3_SLOPES = {
+  rise: { acute: [1], chronic: [3.5, 4] },
+  fall: { acute: [2], chronic: [4, 5] },
+};
+
+interface CompensationCheck {
+  note?: string;
+  mixedDisorderReason?: string;
+}
+
+function formatRange({ min, max }: NumberRange): string {
+  return min === max ? `about ${min}` : `${min} to ${max}`;
+}
+
+function measureDistance(value: number, { min, max }: NumberRange): number {
+  return roundDecimal(Math.max(min - value, value - max, 0), 3);
+}
+
+function checkPaco2({ paco2MmHg }: BloodGas, midpoint: number, rule: string): CompensationCheck {
+  const range = {
+    min: roundDecimal(midpoint - PACO2_TOLERANCE_MM_HG, 1),
+    max: roundDecimal(midpoint + PACO2_TOLERANCE_MM_HG, 1),
+  };
+  const expectation = `${rule} expects a PaCO₂ of ${formatRange(range)} mm Hg`;
+  const level = getLevel(paco2MmHg, range);
+  if (level === 'normal') return { note: `${expectation}, so ${paco2MmHg} is as expected.` };
+
+  const conclusion = `points to an added respiratory ${level === 'high' ? 'acidosis' : 'alkalosis'}`;
+  return {
+    note: `${expectation}, so ${paco2MmHg} ${conclusion}.`,
+    mixedDisorderReason: `PaCO₂ is ${level}er than expected, which ${conclusion}.`,
+  };
+}
+
+function checkWintersFormula(gas: BloodGas): CompensationCheck {
+  return checkPaco2(gas, calculateWintersPaco2(gas), 'Winter’s formula');
+}
+
+function calculateExpectedHco3(paco2MmHg: number, slopes: number[]): NumberRange {
+  const values = slopes
+    .map((slope) => BASELINE_GAS.hco3MeqPerL + (slope * (paco2MmHg - BASELINE_GAS.paco2MmHg)) / 10)
+    .map((value) => roundDecimal(Math.max(value, MIN_EXPECTED_HCO3_MEQ_PER_L), 1));
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+function checkHco3(gas: BloodGas, direction: 'rise' | 'fall'): CompensationCheck {
+  const { paco2MmHg, hco3MeqPerL } = gas;
+  const acute = calculateExpectedHco3(paco2MmHg, HCO3_SLOPES[direction].acute);
+  const chronic = calculateExpectedHco3(paco2MmHg, HCO3_SLOPES[direction].chronic);
+  const span = { min: Math.min(acute.min, chronic.min), max: Math.max(acute.max, chronic.max) };
+  const premise = `Expect an HCO₃⁻ of ${formatRange(acute)} if acute and ${formatRange(chronic)} if chronic, so ${hco3MeqPerL}`;
+
+  if (measureDistance(hco3MeqPerL, span) > HCO3_TOLERANCE_MEQ_PER_L) {
+    const level = getLevel(hco3MeqPerL, span);
+    const conclusion = `points to an added metabolic ${level === 'low' ? 'acidosis' : 'alkalosis'}`;
+    return {
+      note: `${premise} ${conclusion}.`,
+      mixedDisorderReason: `HCO₃⁻ is ${level}er than expected, which ${conclusion}.`,
+    };
+  }
+
+  const acuteDistance = measureDistance(hco3MeqPerL, acute);
+  const chronicDistance = measureDistance(hco3MeqPerL, chronic);
+  if (Math.min(acuteDistance, chronicDistance) > HCO3_TOLERANCE_MEQ_PER_L)
+    return { note: `${premise} fits an acute-on-chronic ${direction}, or kidneys still adapting.` };
+
+  const timeCourse = acuteDistance <= chronicDistance ? 'an acute' : 'a chronic';
+  return { note: `${premise} fits ${timeCourse} ${direction} in PaCO₂.` };
+}
+
+/** Compares the compensating value with the response expected for the primary disorder. */
+export function checkCompensation(
+  gas: BloodGas,
+  { disorder, levels }: AcidBaseClassification,
+): CompensationCheck {
+  switch (disorder) {
+    case 'respiratory acidosis':
+      return checkHco3(gas, 'rise');
+    case 'respiratory alkalosis':
+      return checkHco3(gas, 'fall');
+    case 'metabolic acidosis':
+      return checkWintersFormula(gas);
+    case 'metabolic alkalosis':
+      return checkPaco2(gas, calculateAlkalosisPaco2(gas), 'The compensation rule');
+    case 'combined acidosis':
+    case 'ambiguous':
+      // These labels already name a second disorder, so they need no mixedDisorderReason.
+      return levels.hco3MeqPerL === 'low' ? { note: checkWintersFormula(gas).note } : {};
+    default:
+      return {};
+  }
+}

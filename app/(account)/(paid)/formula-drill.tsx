@@ -1,0 +1,1 @@
+export { FormulaDrillScreen as default } from '@/features/formulas/screens/FormulaDrillScreen';

@@ -1,0 +1,1 @@
+export { FormulaCalculatorScreen as default } from '@/features/formulas/screens/FormulaCalculatorScreen';

@@ -19,7 +19,7 @@ const ROLE_LABELS = {
   opposing: 'It opposes the pH',
 };
 
-export interface WalkthroughStep {
+interface WalkthroughStep {
   prompt: string;
   rule: string;
   valueNames: readonly GasValueName[];

@@ -51,7 +51,7 @@ export interface Formula extends FormulaDefinition<FormulaValues, Partial<Formul
   choiceNames?: ChoiceName[];
 }
 
-/** Checks at compile time that a formula reads only the inputs that it lists, and draws them all. */
+/** Checks at compile time that a formula reads only its listed inputs, and draws them all. */
 export function defineFormula<Name extends NumberInputName, Choice extends ChoiceName = never>(
   definition: { inputNames: Name[]; choiceNames?: Choice[] } & FormulaDefinition<
     Pick<FormulaValues, NoInfer<Name | Choice>>,

@@ -17,7 +17,7 @@ export function appendUnit(valueText: string, unit = ''): string {
   return /^\w/.test(unit) ? `${valueText} ${unit}` : `${valueText}${unit}`;
 }
 
-/** A result below 1, such as a fraction or a neonate's time constant, keeps two significant digits. */
+/** A result below 1, such as a neonate's time constant, keeps two significant digits. */
 function roundResult(result: number, decimalPlaces: number) {
   const isFraction = result > 0 && result < 1;
   const value = isFraction ? roundSignificant(result, 2) : roundDecimal(result, decimalPlaces);

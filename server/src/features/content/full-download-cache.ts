@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 import type { Database } from '../../db/connection.ts';
-import { readContentUpdate, readContentVersion } from './read-content-update.ts';
+import { readContentUpdate } from './read-content-update.ts';
 
 const compressText = promisify(gzip);
 
@@ -19,11 +19,12 @@ const cachesByAccessLevel = {
 /** Returns the gzipped JSON of a full download, built once for each version and access level. */
 export async function getGzippedFullDownload(
   db: Database,
+  version: number,
   hasFullAccess: boolean,
 ): Promise<Buffer> {
   const cache = cachesByAccessLevel[hasFullAccess ? 'full' : 'free'];
   const entry = cache.get(db);
-  if (entry?.version === (await readContentVersion(db))) return entry.gzippedBody;
+  if (entry?.version === version) return entry.gzippedBody;
 
   const update = await readContentUpdate(db, 0, hasFullAccess);
   const gzippedBody = await compressText(JSON.stringify(update));

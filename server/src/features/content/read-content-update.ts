@@ -39,6 +39,18 @@ async function readModules(db: Database): Promise<ContentUpdate['modules']> {
   }));
 }
 
+export function buildEmptyUpdate(version: number, hasFullAccess: boolean): ContentUpdate {
+  return {
+    version,
+    hasFullAccess,
+    modules: [],
+    questions: [],
+    scenarios: [],
+    flashcards: [],
+    referenceCards: [],
+  };
+}
+
 /** Returns the items that changed after version `since`. */
 export function readContentUpdate(
   db: Database,
@@ -47,18 +59,6 @@ export function readContentUpdate(
 ): Promise<ContentUpdate> {
   return readSnapshot(db, async (tx) => {
     const version = await readContentVersion(tx);
-    if (since === version) {
-      return {
-        version,
-        hasFullAccess,
-        modules: [],
-        questions: [],
-        scenarios: [],
-        flashcards: [],
-        referenceCards: [],
-      };
-    }
-
     const questionRows = await tx.select().from(questions).where(gt(questions.version, since));
     const scenarioRows = await tx.select().from(scenarios).where(gt(scenarios.version, since));
     const flashcardRows = await tx.select().from(flashcards).where(gt(flashcards.version, since));

@@ -4,7 +4,7 @@ import { defineRoute } from '../../http/route.ts';
 import { cursorQuerySchema } from '../../lib/field-schemas.ts';
 import { readEntitlement } from '../entitlement/entitlements.ts';
 import { getGzippedFullDownload } from './full-download-cache.ts';
-import { readContentUpdate } from './read-content-update.ts';
+import { buildEmptyUpdate, readContentUpdate, readContentVersion } from './read-content-update.ts';
 import { contentUpdateSchema } from './schemas.ts';
 
 const getContentRoute = defineRoute(
@@ -17,12 +17,19 @@ const getContentRoute = defineRoute(
     response: contentUpdateSchema,
   },
   async ({ db, auth, query }, res) => {
-    const { active: hasFullAccess } = await readEntitlement(db, auth.userId);
+    const [{ active: hasFullAccess }, version] = await Promise.all([
+      readEntitlement(db, auth.userId),
+      readContentVersion(db),
+    ]);
+    if (query.since === version) {
+      res.json(buildEmptyUpdate(version, hasFullAccess));
+      return;
+    }
     if (query.since > 0 || !res.req.acceptsEncodings('gzip')) {
       res.json(await readContentUpdate(db, query.since, hasFullAccess));
       return;
     }
-    const gzippedBody = await getGzippedFullDownload(db, hasFullAccess);
+    const gzippedBody = await getGzippedFullDownload(db, version, hasFullAccess);
     res.type('json').set('Content-Encoding', 'gzip').end(gzippedBody);
   },
 );

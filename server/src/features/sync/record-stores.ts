@@ -1,4 +1,5 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
@@ -12,11 +13,37 @@ interface RecordStore {
   writeRows: (db: Database, rows: Record<string, unknown>[]) => Promise<void>;
 }
 
+/**
+ * Sends the rows as one JSON parameter, because building a parameter for each value dominates the
+ * cost of a push. `table` must have no JSON column, whose value would be encoded twice.
+ */
 function createAppendOnlyStore(table: RecordTable): RecordStore {
+  const tableColumns = Object.entries(getTableColumns(table)).map(([field, column]) => ({
+    field,
+    column,
+    name: toSnakeCase(field),
+  }));
+
   return {
     table,
     async writeRows(db, rows) {
-      await db.insert(table).values(rows).onConflictDoNothing();
+      // A column that the records lack keeps its default.
+      const columns = tableColumns.filter(({ field }) => rows.some((row) => field in row));
+      const columnNames = sql.raw(columns.map(({ name }) => `"${name}"`).join(', '));
+      const encodedRows = rows.map((row) =>
+        Object.fromEntries(
+          columns.map(({ field, column, name }) => [
+            name,
+            row[field] === null ? null : column.mapToDriverValue(row[field]),
+          ]),
+        ),
+      );
+      await db.execute(sql`
+        insert into ${table} (${columnNames})
+        select ${columnNames}
+        from json_populate_recordset(null::${table}, ${JSON.stringify(encodedRows)})
+        on conflict do nothing
+      `);
     },
   };
 }

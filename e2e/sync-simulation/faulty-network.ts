@@ -10,20 +10,24 @@ export function createFaultyNetwork(
 ) {
   /** Each entry sends one earlier push again. */
   const pushReplays: (() => Promise<unknown>)[] = [];
+  /** A token never expires before its first use. */
+  const usedTokens = new Set<string>();
 
   const connection: ApiConnection = {
     apiUrl: getApiUrl(),
     async fetch(url, { method, body, ...init }) {
       const headers = new Headers(init.headers);
-      const isAuthenticated = headers.has('Authorization');
-      if (isAuthenticated && drawFault('expiredToken')) headers.delete('Authorization');
+      const token = headers.get('Authorization');
+      if (token && usedTokens.has(token) && drawFault('expiredToken'))
+        headers.delete('Authorization');
+      if (token) usedTokens.add(token);
 
       async function deliverRequest() {
         const response = await fetch(url, { method, headers, body });
         const text = await response.text();
         return { status: response.status, text: async () => text };
       }
-      if (isAuthenticated && method !== 'GET') pushReplays.push(deliverRequest);
+      if (token && method !== 'GET') pushReplays.push(deliverRequest);
 
       await runConcurrentOperations();
       if (drawFault('lostRequest')) throw new TypeError('The request was lost.');

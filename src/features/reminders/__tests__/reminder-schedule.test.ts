@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { setTimeZone } from '@test/time-zone';
+
 import { buildReminderSchedule, type ScheduleInputs } from '../utils/reminder-schedule';
 
 /** Lists each notification as its local date, its local time and its title. */
@@ -49,7 +51,18 @@ describe('study reminder', () => {
     ['2027-03-13T09:00', '03-14 18:00 Time to study'],
     ['2027-11-06T09:00', '11-07 18:00 Time to study'],
   ])('keeps its local time over the clock change after %s', (now, expectedNotification) => {
+    setTimeZone('America/Chicago');
+
     expect(listSchedule({ reminderTime: '18:00' }, now)[1]).toBe(expectedNotification);
+  });
+
+  it('moves an hour later on the day that skips its time', () => {
+    setTimeZone('America/Chicago');
+
+    expect(listSchedule({ reminderTime: '02:30' }, '2027-03-13T09:00').slice(0, 2)).toEqual([
+      '03-14 03:30 Time to study',
+      '03-15 02:30 Time to study',
+    ]);
   });
 
   it('counts down to the exam date', () => {

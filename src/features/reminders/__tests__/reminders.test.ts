@@ -12,6 +12,7 @@ import {
   type RenderAppOptions,
 } from '@test/render-app';
 import { ErrorResponse, type StubHandlers } from '@test/stub-api';
+import { setTimeZone } from '@test/time-zone';
 
 const LATER = '2027-03-09T15:00:00.000Z';
 
@@ -154,6 +155,16 @@ describe('schedule', () => {
     await advanceTime(2 * MS_PER_MINUTE);
 
     expect(notifications.schedule.at(-1)?.date).toEqual(new Date('2027-04-07T20:00'));
+  });
+
+  it('follows a new time zone on return to the foreground', async () => {
+    setTimeZone('America/New_York');
+    const { notifications } = await renderReminders({ profile: { streakAlerts: true } });
+
+    setTimeZone('Pacific/Honolulu');
+    await returnToForeground();
+
+    expect(notifications.schedule[0]?.date).toEqual(new Date('2027-03-10T20:00-10:00'));
   });
 
   it('is written again on return to the foreground after a failure', async () => {

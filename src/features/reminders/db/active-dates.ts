@@ -3,7 +3,7 @@ import { gte } from 'drizzle-orm';
 import type { Database } from '@/db/connection';
 import { answers } from '@/db/schema/records';
 
-/** Returns the calendar dates, from `startDate` on, that have an answer. */
+/** Returns the dates that have an answer. It runs after every write, so `startDate` bounds it. */
 export async function readActiveDatesSince(db: Database, startDate: string): Promise<string[]> {
   const rows = await db
     .selectDistinct({ localDate: answers.localDate })

@@ -26,7 +26,7 @@ async function renderReminders(
 }
 
 async function setSwitch(name: string, isOn: boolean): Promise<void> {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await advanceTime();
 }
 

@@ -23,7 +23,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
         {...rowProps}
         trailing={
           <Switch
-            aria-label={rowProps.title}
+            // Unlike View, Switch does not translate aria-label for the native control.
+            accessibilityLabel={rowProps.title}
             value={isOn}
             onValueChange={onChange}
             trackColor={{ false: colors.borderStrong, true: colors.primary }}

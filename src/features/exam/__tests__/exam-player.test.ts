@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { ExamSession } from '@/api/types';
+import { milestones } from '@/db/schema/records';
 import { buildQuestionPreview, buildQuestions } from '@test/factories';
 import { advanceTime, pressButton, pressControl, renderApp } from '@test/render-app';
 
@@ -179,6 +180,16 @@ describe('sheets', () => {
 
     expect(screen.getByText(/^2 questions are unanswered and 1 is flagged\./)).toBeOnTheScreen();
   });
+});
+
+it('earns the first-exam milestone on submitting', async () => {
+  const { db } = await renderPlayer({ currentIndex: 3 }, [true]);
+  await pressButton('Finish');
+
+  await pressButton('Submit and see results');
+  await advanceTime(2000);
+
+  expect(await db.select().from(milestones)).toMatchObject([{ code: 'first-exam' }]);
 });
 
 describe('leaving', () => {

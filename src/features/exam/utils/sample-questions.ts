@@ -40,6 +40,8 @@ export function sampleQuestionIds(
       return drawQuestionIds(sectionPool, count, random);
     }),
   );
+  if (quotaIds.size === length) return shuffleItems([...quotaIds], random);
+
   const remainingPool = pool.filter(({ id }) => !quotaIds.has(id));
   const shortfallIds = drawQuestionIds(remainingPool, length - quotaIds.size, random);
   return shuffleItems([...quotaIds, ...shortfallIds], random);

@@ -145,7 +145,9 @@ describe('past exams', () => {
 
     await renderApp({ url: '/exams', records: { examSessions } });
 
-    expect(screen.getByLabelText('Exam scores. Mar 1: 50%. Mar 8: 75%')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Exam scores. Pass line 65%. Mar 1: 50%. Mar 8: 75%'),
+    ).toBeOnTheScreen();
   });
 
   it('leads from the empty state to the setup', async () => {

@@ -1,3 +1,5 @@
+import { setTimeZone } from '@test/time-zone';
+
 import { describeDeck, summarizeDeck } from '../utils/deck-summary';
 import { applyRating, createSession, selectSessionCards } from '../utils/review-session';
 import { calculateDueTimeMs, type ReviewLog } from '../utils/schedule';
@@ -59,6 +61,16 @@ describe('calculateDueTimeMs', () => {
 });
 
 describe('summarizeDeck', () => {
+  it.each([
+    ['Pacific/Honolulu', '2027-03-09'],
+    ['Pacific/Kiritimati', '2027-03-10'],
+  ])('gives the local due date in %s', (timeZone, expectedDate) => {
+    setTimeZone(timeZone);
+    const dueTimeMs = calculateDueTimeMs([['2027-03-08T06:00Z', 'knew']]);
+
+    expect(summarizeDeck([{ dueTimeMs }], TODAY).nextDueDate).toBe(expectedDate);
+  });
+
   it('counts the cards that are due before local midnight', () => {
     const cards = [
       buildCardDueAt('2027-03-10T23:59'),

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import type { components } from '@/api/schema';
+import { buildQuestion } from '@test/factories';
 import { fillField, pressButton, renderApp } from '@test/render-app';
 
 import { buildCardListing, searchCards } from '../utils/search-cards';
@@ -162,5 +163,22 @@ describe('card', () => {
     await renderLibrary('/library/retired');
 
     expect(screen.getByText('We couldn’t find that card')).toBeOnTheScreen();
+  });
+
+  it('returns to the question whose rationale opened it', async () => {
+    const questions = [buildQuestion({ referenceCardId: 'oxygen-devices' })];
+    await renderApp({
+      url: '/modules/oxygen-therapy',
+      isPaid: true,
+      content: { questions, referenceCards: CARDS },
+    });
+    await pressButton(/^Start/);
+    await pressButton('B. 2 L/min');
+    await pressButton(/Oxygen devices/);
+    expect(screen.getByText('A cannula gives a variable FiO₂.')).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Rationale' })).toBeOnTheScreen();
   });
 });

@@ -35,7 +35,7 @@ export function ModuleList({ title, modules, isLocked }: ModuleListProps) {
                 />
               )
             }
-            onPress={() => router.push(`/modules/${progress.id}`)}
+            onPress={() => router.navigate(`/modules/${progress.id}`)}
           />
         ))}
       </ListGroup>

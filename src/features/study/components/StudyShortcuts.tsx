@@ -44,7 +44,7 @@ export function StudyShortcuts() {
           <TouchableCard
             key={href}
             aria-label={isLocked ? `${label}, locked` : label}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
             style={[styles.tile, isSingleColumn && styles.fullWidthTile]}
           >
             {isLocked && !hasRoomForLock ? (

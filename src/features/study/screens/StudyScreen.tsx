@@ -24,7 +24,7 @@ export function StudyScreen() {
             <IconButton
               icon={Search}
               label="Browse questions"
-              onPress={() => router.push('/questions')}
+              onPress={() => router.navigate('/questions')}
             />
           }
         />

@@ -17,6 +17,33 @@ it.each(CASE_LABELS)('generates unambiguous cases of %s', (label) => {
     expect(interpretBloodGas(gas)).toMatchObject({ label, mixedDisorderReason: undefined });
 });
 
+it.each(CASE_LABELS)('has a case at every PaCO₂ in the range of %s', (label) => {
+  // No PaCO₂ range has more than 40 values.
+  const randomValues = Array.from({ length: 40 }, (_, index) => index / 40);
+
+  for (const value of randomValues) expect(() => generateCase(() => value, label)).not.toThrow();
+});
+
+it.each(['acidosis', 'alkalosis'])(
+  'has at least 20 distinct cases of fully compensated metabolic %s',
+  (process) => {
+    const keys = generateCases(300, `Fully compensated metabolic ${process}`).map(
+      (gas) => `${gas.paco2MmHg}/${gas.hco3MeqPerL}`,
+    );
+
+    expect(new Set(keys).size).toBeGreaterThanOrEqual(20);
+  },
+);
+
+it('generates no compensated case that acute buffering explains', () => {
+  const compensatedCases = cases
+    .map(interpretBloodGas)
+    .filter(({ compensation }) => compensation !== 'none');
+
+  for (const { findings } of compensatedCases)
+    expect(findings[3].note).not.toMatch(/fits an acute (rise|fall)/);
+});
+
 it('obeys the Henderson–Hasselbalch equation to two decimal places', () => {
   for (const { ph, paco2MmHg, hco3MeqPerL } of cases)
     expect(ph).toBeCloseTo(6.1 + Math.log10(hco3MeqPerL / (0.03 * paco2MmHg)), 2);

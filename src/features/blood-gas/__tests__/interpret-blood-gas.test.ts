@@ -89,12 +89,18 @@ describe('expected compensation', () => {
     [7.24, 29, 12, '24 to 28 mm Hg, so 29 points to an added respiratory acidosis.'],
     [7.34, 23, 12, '24 to 28 mm Hg, so 23 points to an added respiratory alkalosis.'],
     [7.1, 60, 18, 'Winter’s formula expects a PaCO₂ of 33 to 37 mm Hg'],
-    [7.4, 30, 18, 'Winter’s formula expects a PaCO₂ of 33 to 37 mm Hg'],
+    [7.4, 30, 18, 'If the acidosis is primary, Winter’s formula expects a PaCO₂ of 33 to 37 mm Hg'],
     [7.48, 47, 34, 'a PaCO₂ of 45 to 49 mm Hg, so 47 is as expected.'],
     [7.3, 55, 27, 'about 25.5 if acute and 29.3 to 30 if chronic, so 27 fits an acute rise'],
     [7.35, 60, 32, 'so 32 fits a chronic rise'],
     [7.24, 80, 33, 'so 33 fits an acute-on-chronic rise'],
     [7.55, 25, 21, 'about 21 if acute and 16.5 to 18 if chronic, so 21 fits an acute fall'],
+    [7.41, 18, 11, '13 to 15.2 if chronic'],
+    [7.5, 16, 12, '12 to 14.4 if chronic, so 12 fits a chronic fall'],
+    [7.6, 12, 11.5, '12 to 12.8 if chronic, so 11.5 points to an added metabolic acidosis'],
+    [7.34, 47, 26, 'so 26 fits either'],
+    [7.15, 80, 27, 'Buffering alone does that, before the kidneys act.'],
+    [7.47, 48, 34, 'Sudden hyperventilation on top of chronic CO₂ retention'],
     [7.45, 25, 17, 'so 17 fits a chronic fall'],
   ])('notes for %d / %d / %d: %s', (ph, paco2MmHg, hco3MeqPerL, expected) => {
     expect(interpretValues(ph, paco2MmHg, hco3MeqPerL).findings[3].note).toContain(expected);
@@ -158,6 +164,22 @@ describe('oxygenation', () => {
     [undefined, 'Oxygenation not assessed'],
   ])('grades a PaO₂ of %s as %j', (pao2MmHg, expected) => {
     expect(interpretBloodGas({ ...NORMAL_GAS, pao2MmHg }).findings[4].title).toBe(expected);
+  });
+
+  it.each([
+    [55, 'PaO₂ 55 is below 60'],
+    [38, 'PaO₂ 38 is below 40'],
+  ])('compares a PaO₂ of %d with the threshold of its grade', (pao2MmHg, expected) => {
+    expect(interpretBloodGas({ ...NORMAL_GAS, pao2MmHg }).findings[4].detail).toBe(expected);
+  });
+
+  it.each([
+    [110, 'A normal ratio is about 400 or more.'],
+    [150, 'This PaO₂ is too high for this FiO₂ and PaCO₂.'],
+  ])('notes for a PaO₂ of %d on room air: %s', (pao2MmHg, expected) => {
+    const { findings } = interpretBloodGas({ ...NORMAL_GAS, pao2MmHg, fio2: 0.21 });
+
+    expect(findings[4].note).toContain(expected);
   });
 
   it('omits the P/F ratio without an FiO₂', () => {

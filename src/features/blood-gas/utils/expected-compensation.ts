@@ -1,13 +1,17 @@
 import { type NumberRange, roundDecimal } from '@/lib/decimals';
 
-import { BASELINE_GAS, type BloodGas, getLevel } from './blood-gas';
+import { BASELINE_GAS, type BloodGas, getLevel, NORMAL_RANGES } from './blood-gas';
 import type { AcidBaseClassification } from './classify-acid-base';
 import { calculateAlkalosisPaco2, calculateWintersPaco2 } from './equations';
 
 export const PACO2_TOLERANCE_MM_HG = 2;
 const HCO3_TOLERANCE_MEQ_PER_L = 2;
+/** HCO₃⁻ must be this much closer to the acute or the chronic value to favor that time course. */
+const MIN_TIME_COURSE_MARGIN_MEQ_PER_L = 1;
 /** Renal compensation stops at 12 to 15 mEq/L, however low the PaCO₂ falls. */
-const MIN_EXPECTED_HCO3_MEQ_PER_L = 14;
+const MIN_EXPECTED_HCO3_MEQ_PER_L = 12;
+const CHRONIC_HYPERCAPNIA_NOTE =
+  'Sudden hyperventilation on top of chronic CO₂ retention can give the same gas.';
 
 /** The change in HCO₃⁻, in mEq/L, for each 10 mm Hg that PaCO₂ rises or falls. */
 const HCO3_SLOPES = {
@@ -18,6 +22,8 @@ const HCO3_SLOPES = {
 interface CompensationCheck {
   note?: string;
   mixedDisorderReason?: string;
+  /** HCO₃⁻ is out of range, but acute buffering explains it without renal compensation. */
+  isBufferingOnly?: boolean;
 }
 
 function formatRange({ min, max }: NumberRange): string {
@@ -62,7 +68,8 @@ function checkHco3(gas: BloodGas, direction: 'rise' | 'fall'): CompensationCheck
   const span = { min: Math.min(acute.min, chronic.min), max: Math.max(acute.max, chronic.max) };
   const premise = `Expect an HCO₃⁻ of ${formatRange(acute)} if acute and ${formatRange(chronic)} if chronic, so ${hco3MeqPerL}`;
 
-  if (measureDistance(hco3MeqPerL, span) > HCO3_TOLERANCE_MEQ_PER_L) {
+  const isBelowRenalLimit = hco3MeqPerL < MIN_EXPECTED_HCO3_MEQ_PER_L;
+  if (isBelowRenalLimit || measureDistance(hco3MeqPerL, span) > HCO3_TOLERANCE_MEQ_PER_L) {
     const level = getLevel(hco3MeqPerL, span);
     const conclusion = `points to an added metabolic ${level === 'low' ? 'acidosis' : 'alkalosis'}`;
     return {
@@ -76,8 +83,21 @@ function checkHco3(gas: BloodGas, direction: 'rise' | 'fall'): CompensationCheck
   if (Math.min(acuteDistance, chronicDistance) > HCO3_TOLERANCE_MEQ_PER_L)
     return { note: `${premise} fits an acute-on-chronic ${direction}, or kidneys still adapting.` };
 
-  const timeCourse = acuteDistance <= chronicDistance ? 'an acute' : 'a chronic';
-  return { note: `${premise} fits ${timeCourse} ${direction} in PaCO₂.` };
+  const fitsBothRanges = Math.max(acuteDistance, chronicDistance) <= HCO3_TOLERANCE_MEQ_PER_L;
+  if (
+    fitsBothRanges &&
+    Math.abs(acuteDistance - chronicDistance) < MIN_TIME_COURSE_MARGIN_MEQ_PER_L
+  )
+    return { note: `${premise} fits either. The history decides.` };
+  if (chronicDistance < acuteDistance)
+    return { note: `${premise} fits a chronic ${direction} in PaCO₂.` };
+
+  const note = `${premise} fits an acute ${direction} in PaCO₂.`;
+  if (getLevel(hco3MeqPerL, NORMAL_RANGES.hco3MeqPerL) === 'normal') return { note };
+  return {
+    note: `${note} Buffering alone does that, before the kidneys act.`,
+    isBufferingOnly: true,
+  };
 }
 
 /** Compares the compensating value with the response expected for the primary disorder. */
@@ -92,12 +112,17 @@ export function checkCompensation(
       return checkHco3(gas, 'fall');
     case 'metabolic acidosis':
       return checkWintersFormula(gas);
-    case 'metabolic alkalosis':
-      return checkPaco2(gas, calculateAlkalosisPaco2(gas), 'The compensation rule');
+    case 'metabolic alkalosis': {
+      const check = checkPaco2(gas, calculateAlkalosisPaco2(gas), 'The compensation rule');
+      if (levels.paco2MmHg !== 'high') return check;
+      return { ...check, note: `${check.note} ${CHRONIC_HYPERCAPNIA_NOTE}` };
+    }
+    // The next two labels already name a second disorder, so they need no mixedDisorderReason.
     case 'combined acidosis':
+      return { note: checkWintersFormula(gas).note };
     case 'ambiguous':
-      // These labels already name a second disorder, so they need no mixedDisorderReason.
-      return levels.hco3MeqPerL === 'low' ? { note: checkWintersFormula(gas).note } : {};
+      if (levels.hco3MeqPerL !== 'low') return {};
+      return { note: `If the acidosis is primary, ${checkWintersFormula(gas).note}` };
     default:
       return {};
   }

@@ -12,7 +12,7 @@ const SOLUTIONS: Record<string, Partial<LabSettings>> = {
   'correct-paco2': { rate: 15 },
   'high-peak': { inspiratoryFlow: 45 },
   'ards-volume': { tidalVolume: 420, rate: 24 },
-  'copd-auto-peep': { rate: 16, inspiratoryFlow: 60, pauseTime: 0 },
+  'copd-auto-peep': { rate: 14, inspiratoryFlow: 60, pauseTime: 0 },
   'severe-asthma': { tidalVolume: 500, rate: 12 },
   'falling-compliance': { inspiratoryPressure: 14 },
   'short-inspiration': { inspiratoryTime: 1.2 },
@@ -90,12 +90,30 @@ describe('judgeChallenge', () => {
     expect(results[0]).toEqual({ label: 'Peak', valueText: '20 cm H₂O', isMet: true });
   });
 
+  it('omits a safety limit whose reading an unmet goal reports', () => {
+    const { unmetResults } = judgeChallenge(
+      [{ label: 'Auto-PEEP under 2', reading: 'autoPeep', max: 1.9 }],
+      { ...DEFAULT_SETTINGS, resistance: 50, rate: 25 },
+    );
+
+    expect(unmetResults).toMatchObject([{ label: 'Auto-PEEP under 2' }]);
+  });
+
+  it('enforces a safety limit on the side that a goal leaves unbounded', () => {
+    const { unmetResults } = judgeChallenge(
+      [{ label: 'Volume 500 mL or more', reading: 'tidalVolume', min: 500 }],
+      { ...DEFAULT_SETTINGS, tidalVolume: 700 },
+    );
+
+    expect(unmetResults).toMatchObject([{ label: 'Limit: volume 4–8 mL/kg' }]);
+  });
+
   it.each([
-    [{ tidalVolume: 570 }, 'Safe volume, 4–8 mL/kg', '570 mL'],
-    [{ peep: 23 }, 'Safe plateau, up to 30', '31 cm H₂O'],
-    [{ resistance: 50, rate: 25 }, 'Safe auto-PEEP, up to 5', '12.8 cm H₂O'],
-    [{ rate: 35 }, 'Safe I:E, not inverse', '1.2:1'],
-    [{ pauseTime: 1 }, 'Safe inspiration, 0.5–1.5 s', '1.64 s'],
+    [{ tidalVolume: 570 }, 'Limit: volume 4–8 mL/kg', '570 mL'],
+    [{ peep: 23 }, 'Limit: plateau up to 30', '31 cm H₂O'],
+    [{ resistance: 50, rate: 25 }, 'Limit: auto-PEEP up to 5', '12.8 cm H₂O'],
+    [{ rate: 35 }, 'Limit: no inverse I:E', '1.2:1'],
+    [{ pauseTime: 1 }, 'Limit: inspiration 0.5–1.5 s', '1.64 s'],
   ])('names the safety limit that %j breaks', (overrides, label, valueText) => {
     const { unmetResults } = judgeChallenge([], { ...DEFAULT_SETTINGS, ...overrides });
 

@@ -42,7 +42,7 @@ export const CHALLENGES: Challenge[] = [
     ],
     hint: 'New minute ventilation = current minute ventilation × current PaCO₂ ÷ desired PaCO₂.',
     explanation:
-      'PaCO₂ falls as ventilation rises: 5 L/min × 60 ÷ 40 = 7.5 L/min. Volume alone would take 750 mL, nearly 11 mL/kg. When the tidal volume is already in range, change the rate: 15 breaths of 500 mL does it.',
+      'PaCO₂ falls as ventilation rises: 5 L/min × 60 ÷ 40 = 7.5 L/min. By that formula, volume alone would take 750 mL, nearly 11 mL/kg. When the tidal volume is already in range, change the rate: 15 breaths of 500 mL does it.',
   },
   {
     id: 'high-peak',
@@ -102,7 +102,7 @@ export const CHALLENGES: Challenge[] = [
     title: 'Let the COPD lung empty',
     topic: 'Auto-PEEP',
     caseText:
-      'This patient with COPD is still exhaling when each breath starts. Bring auto-PEEP under 2 without losing more than a fifth of the minute ventilation.',
+      'This patient with COPD is still exhaling when each breath starts. Bring auto-PEEP under 2 while keeping at least 7 L/min of ventilation.',
     initialSettings: {
       ...DEFAULT_SETTINGS,
       ...LUNG_PRESETS.copd.lung,
@@ -111,11 +111,11 @@ export const CHALLENGES: Challenge[] = [
       inspiratoryFlow: 30,
       pauseTime: 0.5,
     },
-    controls: ['tidalVolume', 'rate', 'inspiratoryFlow', 'pauseTime'],
+    controls: ['rate', 'inspiratoryFlow', 'pauseTime'],
     goals: [
       { label: 'Auto-PEEP under 2', reading: 'autoPeep', max: 1.9 },
-      { label: 'Minute volume 8 or more', reading: 'minuteVentilation', min: 8 },
-      { label: 'I:E 1:3 or longer', reading: 'expiratoryRatio', min: 3 },
+      { label: 'Minute volume 7 or more', reading: 'minuteVentilation', min: 7 },
+      { label: 'I:E 1:4 or longer', reading: 'expiratoryRatio', min: 4 },
       { label: 'Peak 40 or less', reading: 'peakPressure', max: 40 },
     ],
     hint: 'Three settings buy time to exhale: the rate, the flow and the pause.',
@@ -175,7 +175,7 @@ export const CHALLENGES: Challenge[] = [
     title: 'More volume, same pressure',
     topic: 'Time constants',
     caseText:
-      'The breaths are too small, and the surgeon wants no more pressure on a fresh bronchial repair. The flow waveform holds the clue.',
+      'The breaths are too small, and the surgeon wants no higher peak pressure on a fresh bronchial repair. The flow waveform holds the clue.',
     initialSettings: {
       ...DEFAULT_SETTINGS,
       mode: 'pressure',
@@ -196,7 +196,7 @@ export const CHALLENGES: Challenge[] = [
     ],
     hint: 'Gas is still flowing in fast when inspiration ends.',
     explanation:
-      'A lung fills 63% in one time constant and 95% in three. Here one is about 0.7 seconds, so a 0.5-second breath ended half full. While inspiratory flow is still above zero, a longer inspiration adds volume with no rise in peak pressure.',
+      'A lung fills 63% in one time constant and 95% in three. Here one is about 0.7 seconds, so a 0.5-second breath ended half full. While inspiratory flow is still above zero, a longer inspiration adds volume with no rise in peak pressure. The plateau and the mean do rise.',
   },
   {
     id: 'mean-pressure',
@@ -226,6 +226,6 @@ export const CHALLENGES: Challenge[] = [
     ],
     hint: 'Mean pressure follows the area under the pressure waveform. Which setting lifts all of it?',
     explanation:
-      'PEEP acts through the whole cycle, so each 1 cm H₂O adds 1 to the mean. A longer inspiration adds some more. Extra inspiratory pressure counts for only part of the cycle and enlarges the breath. At the bedside, watch blood pressure as the mean rises.',
+      'PEEP acts through the whole cycle, so each 1 cm H₂O adds 1 to the mean. A longer inspiration adds some more. Extra inspiratory pressure counts for only part of the cycle and enlarges the breath. At the bedside, raise PEEP by 2 to 3 at a time and watch blood pressure.',
   },
 ];

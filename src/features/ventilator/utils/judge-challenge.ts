@@ -28,27 +28,27 @@ export interface GoalResult {
 /** These apply to every challenge, so that a harmful setting cannot solve one. */
 const SAFETY_LIMITS: Goal[] = [
   {
-    label: 'Safe volume, 4–8 mL/kg',
+    label: 'Limit: volume 4–8 mL/kg',
     reading: 'tidalVolume',
     min: 4 * BODY_WEIGHT_KG,
     max: 8 * BODY_WEIGHT_KG,
   },
   {
-    label: `Safe plateau, up to ${MAX_PLATEAU_PRESSURE}`,
+    label: `Limit: plateau up to ${MAX_PLATEAU_PRESSURE}`,
     reading: 'plateauPressure',
     max: MAX_PLATEAU_PRESSURE,
   },
-  { label: `Safe auto-PEEP, up to ${MAX_AUTO_PEEP}`, reading: 'autoPeep', max: MAX_AUTO_PEEP },
-  { label: 'Safe I:E, not inverse', reading: 'expiratoryRatio', min: 1 },
+  { label: `Limit: auto-PEEP up to ${MAX_AUTO_PEEP}`, reading: 'autoPeep', max: MAX_AUTO_PEEP },
+  { label: 'Limit: no inverse I:E', reading: 'expiratoryRatio', min: 1 },
   {
-    label: 'Safe inspiration, 0.5–1.5 s',
+    label: 'Limit: inspiration 0.5–1.5 s',
     reading: 'inspiratoryTime',
     min: 0.5,
     max: 1.5,
   },
 ];
 
-const SAFE_RESULT: GoalResult = { label: 'Within safety limits', valueText: 'Yes', isMet: true };
+const LIMITS_MET_RESULT: GoalResult = { label: 'Other limits', valueText: 'Met', isMet: true };
 
 function judgeGoal(goal: Goal, breath: Breath): GoalResult {
   const { label, reading, min = -Infinity, max = Infinity } = goal;
@@ -60,13 +60,21 @@ function judgeGoal(goal: Goal, breath: Breath): GoalResult {
   };
 }
 
-/** Returns a result for each of `goals`, then the first broken safety limit or `SAFE_RESULT`. */
+/**
+ * Returns a result for each of `goals`, then the first violated safety limit or `LIMITS_MET_RESULT`.
+ * A limit is skipped while an unmet goal already reports its reading.
+ */
 export function judgeChallenge(goals: Goal[], settings: LabSettings) {
   const breath = solveBreath(settings);
-  const violation = SAFETY_LIMITS.map((limit) => judgeGoal(limit, breath)).find(
-    ({ isMet }) => !isMet,
+  const isUnmet = (goal: Goal) => !judgeGoal(goal, breath).isMet;
+  const violatedLimit = SAFETY_LIMITS.find(
+    (limit) =>
+      isUnmet(limit) && !goals.some((goal) => goal.reading === limit.reading && isUnmet(goal)),
   );
-  const results = [...goals.map((goal) => judgeGoal(goal, breath)), violation ?? SAFE_RESULT];
+  const results = [
+    ...goals.map((goal) => judgeGoal(goal, breath)),
+    violatedLimit ? judgeGoal(violatedLimit, breath) : LIMITS_MET_RESULT,
+  ];
   const unmetResults = results.filter(({ isMet }) => !isMet);
 
   return { results, unmetResults, isSolved: unmetResults.length === 0 };

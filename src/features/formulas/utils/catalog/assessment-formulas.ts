@@ -24,7 +24,7 @@ export const ASSESSMENT_FORMULAS = [
     equation: 'Base + 2.3 × (inches − 60)',
     unit: 'kg',
     decimalPlaces: 1,
-    note: 'The ARDS Network base is 50 kg for males and 45.5 kg for females. Set VT from the result, because lung size follows height.',
+    note: 'The ARDS Network base is 50 kg for males and 45.5 kg for females. Set VT from the result, because lung size follows height. It is for adults, and runs low under 60 inches.',
     choiceNames: ['sex', 'heightUnit'],
     inputNames: ['height'],
     calculateResult: (values) =>

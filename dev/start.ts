@@ -20,7 +20,8 @@ async function startDevelopment(): Promise<void> {
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--port', EXPO_PORT],
     {
-      env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_API_PORT: API_PORT },
+      // Dependency validation needs the internet.
+      env: { EXPO_NO_DEPENDENCY_VALIDATION: '1', ...process.env, EXPO_PUBLIC_API_PORT: API_PORT },
       stdio: 'inherit',
     },
   );

@@ -49,9 +49,9 @@ test('the later note and the bookmark’s removal win over a stale phone', async
 
   for (const phone of [page, secondPage]) {
     await phone.goto(QUESTION_URL);
+    await expect(getButton(phone, 'Bookmark question')).toBeVisible();
     await getButton(phone, 'Edit note').click();
     await expect(phone.getByRole('textbox', { name: 'Note' })).toHaveValue(laterText);
-    await expect(getButton(phone, 'Bookmark question')).toBeVisible();
   }
 });
 

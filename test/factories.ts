@@ -62,6 +62,7 @@ export function buildQuestionPreview(
 export function buildQuestion(overrides: Partial<Schemas['Question']> = {}): Schemas['Question'] {
   return {
     ...buildQuestionPreview(),
+    promptVersion: overrides.version ?? 1,
     isLocked: false,
     isFree: true,
     options: ['1 L/min', '2 L/min', '4 L/min', '6 L/min'],
@@ -138,6 +139,7 @@ export function buildExamSession(overrides: Partial<ExamSession> = {}): ExamSess
     filters: { cognitiveLevels: [], settings: [] },
     questionIds: ['question-1'],
     flags: [],
+    questionSections: [],
     crossedOutOptions: {},
     currentIndex: 0,
     scorePct: null,

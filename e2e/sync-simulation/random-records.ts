@@ -105,7 +105,9 @@ export const recordGenerators: RecordGenerators = {
       status: random.pickItem(EXAM_STATUSES),
       currentIndex: random.pickInteger(185),
       flags: random.pickItem([[], ['question-1']]),
-      crossedOutOptions: { 'question-1': [random.pickInteger(4)] },
+      crossedOutOptions: {
+        'question-1': { questionVersion: 1, optionIndexes: [random.pickInteger(4)] },
+      },
       scorePct: random.pickItem([null, (100 * random.pickInteger(186)) / 185]),
       updatedAt: getNextTimestamp(now, previous?.updatedAt),
     });

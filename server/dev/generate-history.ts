@@ -88,6 +88,7 @@ function buildExamSession(session: StudySession): RecordPage['examSessions'][num
     filters: { cognitiveLevels: [], settings: [] },
     questionIds: session.questions.map(({ id }) => id),
     flags: [],
+    questionSections: [],
     crossedOutOptions: {},
     currentIndex: length - 1,
     scorePct: (100 * session.correctCount) / length,

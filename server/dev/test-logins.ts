@@ -48,8 +48,9 @@ export async function seedTestLogins(db: Database, now: Date): Promise<void> {
   const passwordHash = await hashPassword(PASSWORD);
 
   await db.transaction(async (tx) => {
-    await createUser(tx, { email: FREE_EMAIL, passwordHash });
-    const paidUserId = await createUser(tx, { email: PAID_EMAIL, passwordHash });
+    const emailConfirmedAt = now.toISOString();
+    await createUser(tx, { email: FREE_EMAIL, passwordHash, emailConfirmedAt });
+    const paidUserId = await createUser(tx, { email: PAID_EMAIL, passwordHash, emailConfirmedAt });
     if (paidUserId) await seedPaidAccount(tx, paidUserId, now);
   });
 }

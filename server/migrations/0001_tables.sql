@@ -1,5 +1,5 @@
 CREATE TYPE "public"."answer_source" AS ENUM('practice', 'exam', 'daily', 'quick10', 'review');--> statement-breakpoint
-CREATE TYPE "public"."blueprint_section" AS ENUM('I', 'II', 'III', 'DCJ');--> statement-breakpoint
+CREATE TYPE "public"."exam_section" AS ENUM('I', 'II', 'III', 'DCJ');--> statement-breakpoint
 CREATE TYPE "public"."cognitive_level" AS ENUM('recall', 'apply', 'analyze');--> statement-breakpoint
 CREATE TYPE "public"."difficulty" AS ENUM('foundation', 'examReady', 'mastery');--> statement-breakpoint
 CREATE TYPE "public"."exam_status" AS ENUM('inProgress', 'abandoned', 'expired', 'submitted');--> statement-breakpoint
@@ -21,6 +21,12 @@ CREATE TABLE "entitlements" (
 	"active" boolean DEFAULT true NOT NULL,
 	"plan" "plan",
 	"expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "magic_links" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -46,6 +52,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text,
+	"email_confirmed_at" timestamp with time zone,
 	"sync_revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
@@ -98,10 +105,11 @@ CREATE TABLE "questions" (
 	"difficulty" "difficulty" NOT NULL,
 	"cognitive_level" "cognitive_level" NOT NULL,
 	"setting" "setting" NOT NULL,
-	"blueprint" "blueprint_section" NOT NULL,
+	"blueprint" "exam_section" NOT NULL,
 	"outline_code" "outline_code",
 	"tracks" "track"[] NOT NULL,
 	"is_free" boolean DEFAULT false NOT NULL,
+	"prompt_version" integer DEFAULT 0 NOT NULL,
 	"guideline" text,
 	"reference_card_id" text,
 	"is_retired" boolean DEFAULT false NOT NULL,
@@ -145,6 +153,19 @@ CREATE TABLE "scenarios" (
 	CONSTRAINT "steps_have_a_prompt_and_options_with_text_points_and_feedback" CHECK (is_valid_scenario_steps("scenarios"."steps"))
 );
 --> statement-breakpoint
+CREATE TABLE "daily_challenges" (
+	"date" date NOT NULL,
+	"has_full_access" boolean NOT NULL,
+	"question_ids" text[] NOT NULL,
+	CONSTRAINT "daily_challenges_date_has_full_access_pk" PRIMARY KEY("date","has_full_access")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "answers" (
 	"user_id" uuid NOT NULL,
 	"revision" integer NOT NULL,
@@ -179,6 +200,7 @@ CREATE TABLE "exam_sessions" (
 	"timed" boolean NOT NULL,
 	"filters" jsonb NOT NULL,
 	"question_ids" text[] NOT NULL,
+	"question_sections" "exam_section"[] NOT NULL,
 	"flags" text[] NOT NULL,
 	"crossed_out_options" jsonb NOT NULL,
 	"current_index" integer NOT NULL,
@@ -258,9 +280,9 @@ ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" F
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_auth_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "flashcards" ADD CONSTRAINT "flashcards_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "questions" ADD CONSTRAINT "questions_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "questions" ADD CONSTRAINT "questions_reference_card_id_reference_cards_id_fk" FOREIGN KEY ("reference_card_id") REFERENCES "public"."reference_cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flashcards" ADD CONSTRAINT "module_id_is_the_id_of_a_module" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "module_id_is_the_id_of_a_module" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "reference_card_id_is_the_id_of_a_reference_card" FOREIGN KEY ("reference_card_id") REFERENCES "public"."reference_cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -40,3 +40,19 @@ BEGIN
       FOR EACH STATEMENT EXECUTE FUNCTION refuse_content_deletion()', table_name);
   END LOOP;
 END $$;
+--> statement-breakpoint
+-- A recorded choice stays meaningful until one of these columns changes.
+CREATE FUNCTION stamp_prompt_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF (NEW.stem, NEW.clinical_data, NEW.figure_svg, NEW.options, NEW.correct_index)
+    IS DISTINCT FROM (OLD.stem, OLD.clinical_data, OLD.figure_svg, OLD.options, OLD.correct_index)
+  THEN
+    NEW.prompt_version := (SELECT version FROM content_versions);
+  ELSE
+    NEW.prompt_version := OLD.prompt_version;
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER stamp_prompt_version BEFORE INSERT OR UPDATE ON questions
+FOR EACH ROW EXECUTE FUNCTION stamp_prompt_version();

@@ -105,6 +105,18 @@ describe('editing by SQL', () => {
     expect(JSON.stringify(await downloadContent(paidUser))).toContain('Second edit');
   });
 
+  it.each([
+    ['rationale', false],
+    ['stem', true],
+    ['options[1]', true],
+  ])('on an edit to %s, advances promptVersion: %s', async (column, expected) => {
+    const { rows } = await db.execute(
+      `update questions set ${column} = 'Reworded' where is_free returning prompt_version = version as advanced`,
+    );
+
+    expect(rows).toEqual([{ advanced: expected }]);
+  });
+
   it('keeps the version of a row that is saved unchanged', async () => {
     const { version } = await downloadContent(paidUser);
     await db.execute(sql`update questions set stem = stem`);

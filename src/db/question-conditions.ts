@@ -25,9 +25,14 @@ export const isQuestionCurrent = sql`(
   not questions.is_retired and questions.module_id not in (select id from modules where is_retired)
 )`;
 
+/** A condition on `questions`: tagged with `track`, even if it is retired. */
+export function hasTrack(track: Track): SQL {
+  return sql`instr(questions.tracks, ${JSON.stringify(track)})`;
+}
+
 /** A condition on `questions`: current, and on `track`. */
 export function isQuestionOnTrack(track: Track): SQL {
-  return sql`(${isQuestionCurrent} and instr(questions.tracks, ${JSON.stringify(track)}))`;
+  return sql`(${isQuestionCurrent} and ${hasTrack(track)})`;
 }
 
 /** A condition on `questions`: unlocked and downloaded, so it can be played. */
@@ -38,10 +43,16 @@ export function isQuestionOpen(hasFullAccess: boolean): SQL {
   )`;
 }
 
-/** A condition on `questions`: a new session may draw it. */
+/** A condition on `questions`: open, and on the student's track. */
 export function isQuestionInScope({ track, hasFullAccess }: QuestionScope): SQL {
   return sql`(${isQuestionOnTrack(track)} and ${isQuestionOpen(hasFullAccess)})`;
 }
+
+/** A condition on `questions`: part of an exam in progress, so its key must stay hidden. */
+export const isInActiveExam = sql`questions.id in (
+  select item.value from exam_sessions, json_each(exam_sessions.question_ids) item
+  where exam_sessions.status = 'inProgress'
+)`.mapWith(Boolean);
 
 function matchAny(column: SQLiteColumn, values: string[] = []): SQL | undefined {
   return values.length > 0 ? inArray(column, values) : undefined;

@@ -12,3 +12,7 @@ export function shuffleItems<Item>(items: readonly Item[], random: RandomSource)
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

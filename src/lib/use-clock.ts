@@ -16,7 +16,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 /** Derives a slowly changing value from the current time, and re-renders only when it changes. */
-export function useClock<Value extends string | number | boolean>(
+export function useClock<Value extends string | number | boolean | undefined>(
   deriveValue: (now: Date) => Value,
 ): Value {
   return useSyncExternalStore(subscribeToClock, () => deriveValue(new Date()));

@@ -1,12 +1,14 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { CrashScreen } from '@/components/navigation/CrashScreen';
 import { LoadingScreen } from '@/components/navigation/LoadingScreen';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { useEntitlementRecheck } from '@/features/billing/hooks/use-entitlement-recheck';
 import { useProfileQuery } from '@/features/profile/hooks/use-profile';
 import { FirstSyncScreen } from '@/features/profile/screens/FirstSyncScreen';
 import { useSyncTriggers } from '@/features/sync/hooks/use-sync-triggers';
+import { STACK_SCREEN_OPTIONS } from '@/lib/navigation';
 import { useRuntime } from '@/store/runtime-context';
 
 import { AccountProvider } from './AccountProvider';
@@ -20,9 +22,9 @@ export function AccountLayout() {
 
   return (
     <AccountProvider key={userId} userId={userId}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <AccountNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </AccountProvider>
   );
 }
@@ -30,6 +32,7 @@ export function AccountLayout() {
 function AccountNavigator() {
   const profileQuery = useProfileQuery();
   useSyncTriggers();
+  useEntitlementRecheck();
 
   if (profileQuery.isPending) return <LoadingScreen />;
   if (profileQuery.isLoadingError) return <CrashScreen retry={profileQuery.refetch} />;
@@ -38,7 +41,7 @@ function AccountNavigator() {
   const isOnboarded = profileQuery.data.onboardedAt !== null;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

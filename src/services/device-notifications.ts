@@ -23,10 +23,12 @@ function parsePermission({
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const channel = {
     name: 'Study reminders',
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
-  });
+  };
+  // Expo Go can refuse to create a channel, and then the library uses its own.
+  await Promise.allSettled([ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, channel)]);
 }
 
 async function scheduleNotification({ title, body, date }: DatedNotification): Promise<void> {

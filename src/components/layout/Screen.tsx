@@ -64,6 +64,7 @@ export function Screen({
       {isForm && (
         <KeyboardAwareScrollView
           key={contentKey}
+          extraKeyboardSpace={toolbarHeight}
           bottomOffset={footerHeight + toolbarHeight + spacing.xxl}
           {...scrollProps}
         />

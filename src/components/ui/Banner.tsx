@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/tokens';
 
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,15 +25,9 @@ export function Banner({ message, tone = 'warning', icon = CircleAlert, action }
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="footnote"
-        color={foreground}
-        style={styles.message}
-      >
+      <LiveText role="alert" variant="footnote" color={foreground} style={styles.message}>
         {message}
-      </Text>
+      </LiveText>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="footnote" weight="bold" color={foreground}>

@@ -4,14 +4,16 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { registerOpenSheet } from './SheetHost';
 
 interface SheetProps extends SheetContentProps {
   /** A snap point such as 360 or "60%". A text field or a `footer` needs one; other sheets fit their content. */
@@ -23,6 +25,7 @@ interface SheetProps extends SheetContentProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const modalRef = useRef<BottomSheetModal>(null);
   const [isOpen, setIsOpen] = useState(false);
   // Null after unmounting, when the library still reports the end of its closing animation.
@@ -37,7 +40,19 @@ export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps
   }, [onClose]);
 
   useEffect(() => {
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, a sheet that unmounts before it has opened stays in the library's portal.
+    return () => modal?.dismiss();
+  }, []);
+
+  useEffect(() => registerOpenSheet(), []);
+
+  useEffect(() => {
+    if (!isScreenFocused) requestClose();
+  }, [isScreenFocused, requestClose]);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -51,11 +66,19 @@ export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps
         {...props}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        pressBehavior={0}
-        onPress={requestClose}
-        accessibilityLabel="Dismiss"
-        accessibilityHint="Closes the sheet"
-      />
+        pressBehavior="none"
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        accessibilityHint={null}
+      >
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
     ),
     [requestClose],
   );
@@ -69,6 +92,7 @@ export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps
       snapPoints={height ? [height] : undefined}
       enableDynamicSizing={!height}
       enablePanDownToClose={canSwipeToClose}
+      enableContentPanningGesture={canSwipeToClose}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}

@@ -68,7 +68,11 @@ export function SheetContent({
     return (
       <View {...dialogProps} style={[dialogStyle, styles.pinnedDialog]}>
         {header}
-        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={styles.scrollContent}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </BottomSheetScrollView>
         {footer}
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  scrollContent: { gap: spacing.md },
   pinnedDialog: { flex: 1 },
   titleRow: {
     flexDirection: 'row',

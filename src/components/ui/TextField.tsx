@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { defineStyles, useTheme } from '@/theme/theme';
 import { radii, spacing, textVariants } from '@/theme/tokens';
 
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -69,9 +70,9 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="footnote" color="danger">
+        <LiveText role="alert" variant="footnote" color="danger">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
       {hint && !error ? (
         <Text variant="footnote" color="textMuted">

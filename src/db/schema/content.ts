@@ -45,6 +45,7 @@ export const questionTexts = sqliteTable('question_texts', {
 export const questionBodies = sqliteTable('question_bodies', {
   id: text().primaryKey(),
   version: integer().notNull(),
+  promptVersion: integer().notNull(),
   correctIndex: integer().notNull(),
   options: createJsonColumn<string[]>().notNull(),
   optionExplanations: createJsonColumn<string[]>().notNull(),
@@ -60,7 +61,8 @@ export const scenarios = sqliteTable('scenarios', {
   setting: text().$type<Setting>().notNull(),
   isFree: createBooleanColumn(),
   isRetired: createBooleanColumn(),
-  version: integer().notNull(),
+  /** The version of the body, which a preview leaves unchanged. */
+  version: integer().notNull().default(0),
   caseText: text(),
   steps: createJsonColumn<ScenarioStep[]>(),
 });

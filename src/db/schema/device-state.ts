@@ -45,7 +45,12 @@ export const practiceSessions = sqliteTable('practice_sessions', {
   questionIds: createJsonColumn<string[]>().notNull(),
   flags: createJsonColumn<string[]>().notNull(),
   currentIndex: integer().notNull(),
+  /** Set when the student opens the results. */
+  isFinished: createBooleanColumn().default(false),
 });
+
+/** The exams that were started on this device. */
+export const startedExams = sqliteTable('started_exams', { examId: text().primaryKey() });
 
 export const dailyChallenges = sqliteTable('daily_challenges', {
   date: text().primaryKey(),

@@ -92,6 +92,7 @@ export const examSessions = sqliteTable('exam_sessions', {
   flags: createJsonColumn<string[]>().notNull(),
   crossedOutOptions: createJsonColumn<ExamSession['crossedOutOptions']>().notNull(),
   questionIds: createJsonColumn<string[]>().notNull(),
+  questionSections: createJsonColumn<ExamSession['questionSections']>().notNull(),
 });
 
 export const scenarioAttempts = sqliteTable('scenario_attempts', {

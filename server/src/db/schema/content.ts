@@ -115,6 +115,8 @@ export const questions = pgTable(
     outlineCode: outlineCodeEnum(),
     tracks: trackEnum().array().notNull(),
     isFree: boolean().notNull().default(false),
+    /** The `version` at which the stem, data, figure, options or key last changed. */
+    promptVersion: integer().notNull().default(0),
     guideline: text(),
     referenceCardId: text(),
     ...lifecycleColumns,

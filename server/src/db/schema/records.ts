@@ -17,6 +17,7 @@ import { escapedText, isoTimestamp } from '../columns.ts';
 import { createUserIdColumn } from './accounts.ts';
 import {
   answerSourceEnum,
+  blueprintSectionEnum,
   examStatusEnum,
   flashcardRatingEnum,
   reportReasonEnum,
@@ -90,6 +91,7 @@ export const examSessions = pgTable(
     timed: boolean().notNull(),
     filters: jsonb().notNull(),
     questionIds: text().array().notNull(),
+    questionSections: blueprintSectionEnum().array().notNull(),
     flags: text().array().notNull(),
     crossedOutOptions: jsonb().notNull(),
     currentIndex: integer().notNull(),

@@ -54,7 +54,9 @@ async function mergeTable(
   const storedRows: Item[] = await db.select().from(table);
 
   const baseItems = new Map(baseRows.map(({ itemId, item }) => [itemId, item]));
-  const storedItems = new Map(storedRows.map(({ version, ...item }) => [item.id, item]));
+  const storedItems = new Map(
+    storedRows.map(({ version, promptVersion, ...item }) => [item.id, item]),
+  );
   const fileItems = new Map<string, Item>();
   // An imported item that is no longer in the files is retired.
   for (const [id, item] of baseItems) fileItems.set(id, { ...item, isRetired: true });

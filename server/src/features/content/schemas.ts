@@ -45,6 +45,9 @@ const questionSchema = createLockableSchema(
     isFree: z.boolean(),
   },
   {
+    promptVersion: z.int().meta({
+      description: 'The version at which the stem, data, figure, options or key last changed.',
+    }),
     options: z.array(z.string()),
     correctIndex: z.int(),
     optionExplanations: z.array(z.string()),

@@ -28,6 +28,7 @@ export function serializeQuestion(
     ...tags,
     isLocked: false,
     stem: row.stem,
+    promptVersion: row.promptVersion,
     options: row.options,
     correctIndex: row.correctIndex,
     optionExplanations: row.optionExplanations,

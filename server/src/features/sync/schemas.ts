@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_OPTION_COUNT } from '../../lib/content-part-schemas.ts';
 import {
+  blueprintSectionSchema,
   calendarDateSchema,
   cognitiveLevelSchema,
   contentIdSchema,
@@ -54,6 +55,11 @@ const bookmarkSchema = z.object({
   deletedAt: timestampSchema.nullable(),
 });
 
+const crossOutSchema = z.object({
+  questionVersion: naturalNumberSchema,
+  optionIndexes: z.array(optionIndexSchema).max(MAX_OPTION_COUNT),
+});
+
 const examSessionSchema = z.object({
   id: z.uuid(),
   track: trackSchema,
@@ -64,9 +70,14 @@ const examSessionSchema = z.object({
     settings: z.array(settingSchema).max(SETTINGS.length).default([]),
   }),
   questionIds: examQuestionIdsSchema,
+  questionSections: z
+    .array(blueprintSectionSchema)
+    .max(MAX_EXAM_LENGTH)
+    .default([])
+    .meta({ description: 'The section of each question when the exam started.' }),
   flags: examQuestionIdsSchema,
   crossedOutOptions: z
-    .record(contentIdSchema, z.array(optionIndexSchema).max(MAX_OPTION_COUNT))
+    .record(contentIdSchema, crossOutSchema)
     .refine(
       (indexesById) => Object.keys(indexesById).length <= MAX_EXAM_LENGTH,
       `Expected at most ${MAX_EXAM_LENGTH} keys`,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { BillingResult, Plan } from '@/services/billing';
 import { createServerBilling } from '@/services/server-billing';
-import { buildQuestion } from '@test/factories';
+import { buildContentUpdate, buildQuestion } from '@test/factories';
 import { advanceTime, pressButton, renderApp } from '@test/render-app';
 
 const PLANS: Plan[] = [
@@ -96,6 +96,19 @@ it('asks a paid student to connect, not to pay, after 7 days offline', async () 
   await advanceTime(15_000);
 
   expect(screen.getByText('Connect to confirm your plan')).toBeOnTheScreen();
+});
+
+it('renews the cached status by itself when the server can be reached', async () => {
+  const api = {
+    'GET /entitlement': () => ACTIVE_RESULT,
+    'GET /content': () => buildContentUpdate({ hasFullAccess: true, questions: [] }),
+  };
+  await renderApp({ ...LOCKED_MODULE, isPaid: true, now: '2027-03-01T09:00', api });
+
+  jest.setSystemTime(new Date('2027-03-09T09:00'));
+  await advanceTime(15_000);
+
+  expect(screen.getByRole('button', { name: 'Start 1 question' })).toBeEnabled();
 });
 
 it('locks downloaded content when the plan has lapsed', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { LiveText } from '@/components/ui/LiveText';
 import { NumberedRow } from '@/components/ui/NumberedRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
@@ -21,9 +22,9 @@ export function GasInterpretation({ gas }: { gas: BloodGas }) {
   return (
     <>
       <Card style={styles.summary}>
-        <Text role="heading" aria-live="polite" variant={labelVariant} style={styles.label}>
+        <LiveText role="heading" variant={labelVariant} style={styles.label}>
           {label}
-        </Text>
+        </LiveText>
         {mixedDisorderReason ? (
           <Banner message={`Possible mixed disorder. ${mixedDisorderReason}`} />
         ) : null}

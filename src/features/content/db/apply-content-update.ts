@@ -30,6 +30,10 @@ function buildTextRow(item: QuestionItem): typeof questionTexts.$inferInsert {
   };
 }
 
+function buildScenarioRow({ version, ...item }: ContentUpdate['scenarios'][number]) {
+  return item.isLocked ? item : { ...item, version };
+}
+
 async function saveQuestions(tx: Database, items: QuestionItem[]): Promise<void> {
   const previews = items.filter((item) => item.isLocked);
   const fullItems = items.filter((item) => !item.isLocked);
@@ -62,7 +66,7 @@ export function applyContentUpdate(
     // Previews and full items have different fields, so they take separate statements.
     for (const isLocked of [true, false]) {
       const isInGroup = (item: { isLocked: boolean }) => item.isLocked === isLocked;
-      await upsertRows(tx, scenarios, update.scenarios.filter(isInGroup));
+      await upsertRows(tx, scenarios, update.scenarios.filter(isInGroup).map(buildScenarioRow));
       await upsertRows(tx, flashcards, update.flashcards.filter(isInGroup));
       await upsertRows(tx, referenceCards, update.referenceCards.filter(isInGroup));
     }

@@ -8,7 +8,7 @@ import { ErrorResponse, type StubHandlers } from '@test/stub-api';
 import { buildExam, buildExamAnswers, buildExamSeed, ENDS_AT, EXAM_ID } from './exam-fixtures';
 import { readExamSession } from '../db/exam-queries';
 
-const IN_PROGRESS = { ...buildExamSeed({}, [true]), url: '/tools' };
+const IN_PROGRESS = { startedExamId: EXAM_ID, ...buildExamSeed({}, [true]), url: '/tools' };
 
 /** Serves each of `pages` as one revision, and fails on reaching a null one. */
 function stubServer(pages: (Partial<RecordPage> | null)[]): StubHandlers {

@@ -57,7 +57,9 @@ describe('answering', () => {
   });
 
   it('restores a crossed-out option through its accessibility action', async () => {
-    await renderPlayer({ crossedOutOptions: { 'question-1': [2] } });
+    await renderPlayer({
+      crossedOutOptions: { 'question-1': { questionVersion: 1, optionIndexes: [2] } },
+    });
 
     fireEvent(screen.getByLabelText('C. 4 L/min. Crossed out'), 'accessibilityAction', {
       nativeEvent: { actionName: 'toggleCrossOut' },

@@ -18,7 +18,7 @@ import {
   EXAM_ID,
   STARTED_AT,
 } from './exam-fixtures';
-import { saveCrossOut, saveExamChoice, saveExamFlag } from '../db/exam-edits';
+import { saveCrossOut, saveExamChoice, saveExamFlag, saveExamIndex } from '../db/exam-edits';
 import {
   type ExamOptions,
   expireExam,
@@ -107,14 +107,16 @@ describe('answering', () => {
   it('restores a crossed-out option that is chosen', async () => {
     await saveCrossOut(db, {
       examId: EXAM_ID,
-      questionId: 'question-1',
+      question: buildQuestion(),
       optionIndex: 2,
       isCrossedOut: true,
     });
 
     await chooseOption(db, 2);
 
-    expect((await readExamSession(db, EXAM_ID))?.crossedOutOptions).toEqual({ 'question-1': [] });
+    expect((await readExamSession(db, EXAM_ID))?.crossedOutOptions).toMatchObject({
+      'question-1': { optionIndexes: [] },
+    });
   });
 
   it('refuses a choice at endsAt', async () => {
@@ -148,6 +150,7 @@ describe('reconciling', () => {
 
   function createPhone(id: string, results: boolean[], endsAt = ENDS_AT) {
     return createTestDatabase({
+      startedExamId: id,
       records: {
         examSessions: [buildExam({ id, endsAt })],
         answers: buildExamAnswers(results, id),
@@ -158,21 +161,36 @@ describe('reconciling', () => {
   it.each([
     ['fewer answers', [true], [false, false], 'exam-a'],
     ['the greater id on a tie', [true], [true], 'exam-b'],
-  ])(
-    'abandons on both phones the exam with %s',
-    async (_name, firstResults, secondResults, examId) => {
-      const first = await createPhone('exam-a', firstResults);
-      const second = await createPhone('exam-b', secondResults);
-      await copyRecords(first, second);
-      await copyRecords(second, first);
+  ])('abandons only the exam with %s', async (_name, firstResults, secondResults, examId) => {
+    const first = await createPhone('exam-a', firstResults);
+    const second = await createPhone('exam-b', secondResults);
+    await copyRecords(first, second);
+    await copyRecords(second, first);
 
-      const expected = [{ examId, changes: { status: 'abandoned' } }];
-      expect([await reconcileExams(first), await reconcileExams(second)]).toEqual([
-        expected,
-        expected,
-      ]);
-    },
-  );
+    const corrections = [...(await reconcileExams(first)), ...(await reconcileExams(second))];
+
+    expect(corrections).toEqual([{ examId, changes: { status: 'abandoned' } }]);
+  });
+
+  it('does not abandon another phone’s exam, whose answers may not all be uploaded', async () => {
+    const db = await createPhone('exam-a', [true, true]);
+    await copyRecords(await createPhone('exam-b', [true]), db);
+
+    expect(await reconcileExams(db)).toEqual([]);
+  });
+
+  it('keeps the flags of the phone in use when a stale phone moves to another question', async () => {
+    const active = await createPhone(EXAM_ID, []);
+    const stale = await createPhone(EXAM_ID, []);
+    jest.setSystemTime(Date.now() + 1000);
+    await saveExamFlag(active, { examId: EXAM_ID, questionId: 'question-3', isFlagged: true });
+    jest.setSystemTime(Date.now() + 1000);
+    await saveExamIndex(stale, { examId: EXAM_ID, currentIndex: 1 });
+
+    await copyRecords(stale, active);
+
+    expect(await readExamSession(active, EXAM_ID)).toMatchObject({ flags: ['question-3'] });
+  });
 
   it('does not abandon an exam in favor of an overdue one', async () => {
     const db = await createPhone('exam-a', []);

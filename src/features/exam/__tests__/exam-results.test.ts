@@ -96,13 +96,23 @@ describe('review', () => {
     expect(screen.getByRole('heading', { name: 'Question 3' })).toBeOnTheScreen();
   });
 
-  it('keeps a retired question, and says that it changed', async () => {
-    const content = { questions: buildQuestions(4, { version: 2, isRetired: true }) };
+  it('does not mark the old choice on changed options', async () => {
+    const content = { questions: buildQuestions(4, { version: 2, promptVersion: 2 }) };
 
     await renderApp({ ...SUBMITTED, url: `${EXAM_URL}/review/0`, content });
 
     expect(screen.getByText(/^This question changed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Your answer/)).toBeNull();
+  });
+
+  it('still marks the choice on a retired question', async () => {
+    const content = {
+      questions: buildQuestions(4, { version: 2, promptVersion: 1, isRetired: true }),
+    };
+
+    await renderApp({ ...SUBMITTED, url: `${EXAM_URL}/review/0`, content });
+
+    expect(screen.getByLabelText(/Your answer/)).toBeOnTheScreen();
   });
 });
 

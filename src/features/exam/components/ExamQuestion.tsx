@@ -5,10 +5,12 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { RadioGroup } from '@/components/ui/RadioCard';
 import { Text } from '@/components/ui/Text';
 import { QuestionStem } from '@/features/questions/components/QuestionStem';
+import { hasQuestionChanged } from '@/features/questions/utils/question-changes';
 import { useLocalMutation } from '@/store/local-data-hooks';
 
 import { saveCrossOut, saveExamChoice } from '../db/exam-edits';
 import type { Exam, QuestionItem } from '../db/exam-queries';
+import { getCrossedOutIndexes } from '../utils/cross-outs';
 
 /** A question whose answer can be changed, and whose key stays hidden. */
 export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem }) {
@@ -16,8 +18,8 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
   const crossOut = useLocalMutation(saveCrossOut);
 
   const { question, answer } = item;
-  const hasChanged = answer !== undefined && answer.questionVersion !== question.version;
-  const crossedOutIndexes = exam.crossedOutOptions[question.id] ?? [];
+  const hasChanged = answer !== undefined && hasQuestionChanged(question, answer);
+  const crossedOutIndexes = getCrossedOutIndexes(exam, question);
 
   function chooseOption(chosenIndex: number) {
     void selectionAsync();
@@ -30,7 +32,7 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
       void selectionAsync();
       crossOut.mutate({
         examId: exam.id,
-        questionId: question.id,
+        question,
         optionIndex,
         isCrossedOut: !isCrossedOut,
       });

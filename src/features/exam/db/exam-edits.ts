@@ -6,14 +6,16 @@ import {
   readSessionAnswers,
   saveAnswer,
 } from '@/features/questions/db/answer-queries';
+import type { Question } from '@/features/questions/db/question-queries';
 import { toggleItem } from '@/lib/arrays';
 
-import { editExam, saveExamEdit } from './exam-lifecycle';
+import { editExam, saveDerivedChange, saveExamEdit } from './exam-lifecycle';
+import { getCrossedOutIndexes } from '../utils/cross-outs';
 
 type ExamEdit<Fields> = Fields & { examId: string };
 
 interface CrossOut {
-  questionId: string;
+  question: Pick<Question, 'id' | 'version' | 'promptVersion'>;
   optionIndex: number;
   isCrossedOut: boolean;
 }
@@ -21,14 +23,17 @@ interface CrossOut {
 async function applyCrossOut(
   tx: Database,
   session: ExamSession,
-  { questionId, optionIndex, isCrossedOut }: CrossOut,
+  { question, optionIndex, isCrossedOut }: CrossOut,
 ): Promise<void> {
-  const optionIndexes = session.crossedOutOptions[questionId] ?? [];
+  const optionIndexes = getCrossedOutIndexes(session, question);
   if (optionIndexes.includes(optionIndex) === isCrossedOut) return;
 
   const crossedOutOptions = {
     ...session.crossedOutOptions,
-    [questionId]: toggleItem(optionIndexes, optionIndex),
+    [question.id]: {
+      questionVersion: question.version,
+      optionIndexes: toggleItem(optionIndexes, optionIndex),
+    },
   };
   await saveExamEdit(tx, session, { crossedOutOptions });
 }
@@ -40,11 +45,15 @@ export function saveCrossOut(tx: Database, { examId, ...crossOut }: ExamEdit<Cro
 /** Choosing an option that is crossed out also restores it. */
 export function saveExamChoice(
   tx: Database,
-  { examId, question, chosenIndex }: ExamEdit<Pick<Choice, 'question' | 'chosenIndex'>>,
+  {
+    examId,
+    question,
+    chosenIndex,
+  }: ExamEdit<{ question: Choice['question'] & CrossOut['question']; chosenIndex: number }>,
 ) {
   return editExam(tx, examId, async (session) => {
     await applyCrossOut(tx, session, {
-      questionId: question.id,
+      question,
       optionIndex: chosenIndex,
       isCrossedOut: false,
     });
@@ -66,9 +75,10 @@ export function saveExamFlag(
   });
 }
 
+/** Moving through a stale copy must not overwrite flags that another device set meanwhile. */
 export function saveExamIndex(
   tx: Database,
   { examId, currentIndex }: ExamEdit<{ currentIndex: number }>,
 ) {
-  return editExam(tx, examId, (session) => saveExamEdit(tx, session, { currentIndex }));
+  return editExam(tx, examId, (session) => saveDerivedChange(tx, session, { currentIndex }));
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { ExamSession } from '@/api/types';
 import type { Database } from '@/db/connection';
+import { startedExams } from '@/db/schema/device-state';
 import { saveRecord } from '@/db/synced-records';
 import { readCandidates } from '@/features/practice/db/question-pool';
 import { readSessionAnswers } from '@/features/questions/db/answer-queries';
@@ -30,7 +31,11 @@ export function saveExamEdit(tx: Database, session: ExamSession, changes: Partia
  * Saves a change that any phone may derive. It advances `updatedAt` by the smallest step, so that
  * the copy that the student edited last wins the merge, not the copy that was reconciled last.
  */
-function saveDerivedChange(tx: Database, session: ExamSession, changes: Partial<ExamSession>) {
+export function saveDerivedChange(
+  tx: Database,
+  session: ExamSession,
+  changes: Partial<ExamSession>,
+) {
   const updatedAt = new Date(Date.parse(session.updatedAt) + 1).toISOString();
   return saveRecord(tx, 'examSessions', { ...session, ...changes, updatedAt });
 }
@@ -98,6 +103,7 @@ export async function startExam(
   if (questionIds.length === 0)
     throw new Error(`No question matches the exam options ${JSON.stringify(options)}.`);
 
+  const sectionsById = new Map(pool.map(({ id, blueprint }) => [id, blueprint]));
   const id = randomUUID();
   const now = new Date();
   const endsAt = new Date(now.getTime() + calculateExamDurationMs(questionIds.length));
@@ -107,6 +113,7 @@ export async function startExam(
     status: 'inProgress',
     length: questionIds.length,
     questionIds,
+    questionSections: questionIds.flatMap((questionId) => sectionsById.get(questionId) ?? []),
     currentIndex: 0,
     flags: [],
     crossedOutOptions: {},
@@ -116,6 +123,7 @@ export async function startExam(
     submittedAt: null,
     updatedAt: now.toISOString(),
   });
+  await tx.insert(startedExams).values({ examId: id });
   return id;
 }
 

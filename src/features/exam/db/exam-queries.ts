@@ -79,7 +79,11 @@ export async function readExamScores(db: Database, exam: Exam): Promise<ExamScor
     items &&
     scoreExam(
       exam.track,
-      items.map(({ question, answer }) => ({ ...question, answer })),
+      items.map(({ index, question, answer }) => ({
+        ...question,
+        blueprint: exam.questionSections[index] ?? question.blueprint,
+        answer,
+      })),
     )
   );
 }

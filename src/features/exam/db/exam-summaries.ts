@@ -5,6 +5,8 @@ import type { Database } from '@/db/connection';
 import { answers, examSessions } from '@/db/schema/records';
 import { isScoredAnswer } from '@/db/scored-answers';
 
+import { compareByPrecedence } from '../utils/exam-corrections';
+
 /** Returns the exams that meet `condition`, newest first, with the counts of their answers. */
 export function readExamSummaries(db: Database, condition?: SQL) {
   return db
@@ -16,6 +18,7 @@ export function readExamSummaries(db: Database, condition?: SQL) {
       scorePct: examSessions.scorePct,
       startedAt: examSessions.startedAt,
       endsAt: examSessions.endsAt,
+      isStartedHere: sql`exam_sessions.id in (select exam_id from started_exams)`.mapWith(Boolean),
       answeredCount: countDistinct(answers.questionId),
       correctCount: countWhere(sql`${answers.correct} and ${isScoredAnswer}`),
     })
@@ -28,9 +31,14 @@ export function readExamSummaries(db: Database, condition?: SQL) {
 
 export type ExamSummary = Awaited<ReturnType<typeof readExamSummaries>>[number];
 
+/** There are two only until the device that started the lesser one reconciles. The kept one is first. */
+export async function readExamsInProgress(db: Database): Promise<ExamSummary[]> {
+  const exams = await readExamSummaries(db, eq(examSessions.status, 'inProgress'));
+  return exams.sort(compareByPrecedence);
+}
+
 export async function readExamInProgress(db: Database): Promise<ExamSummary | null> {
-  const [exam] = await readExamSummaries(db, eq(examSessions.status, 'inProgress'));
-  return exam ?? null;
+  return (await readExamsInProgress(db))[0] ?? null;
 }
 
 export function readPastExams(db: Database): Promise<ExamSummary[]> {

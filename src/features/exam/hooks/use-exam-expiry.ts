@@ -3,21 +3,20 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useClock } from '@/lib/use-clock';
 import { useAccount } from '@/store/account-context';
-import { useLocalMutation } from '@/store/local-data-hooks';
+import { useLocalMutation, useLocalQuery } from '@/store/local-data-hooks';
 import { showToast } from '@/store/toast-store';
 
-import { useExamInProgress } from './use-exam-in-progress';
 import { expireExam } from '../db/exam-lifecycle';
+import { readExamsInProgress } from '../db/exam-summaries';
 import { isOverdue } from '../utils/exam-timing';
 
 /** Scores the exam in progress when its time has run out, whichever screen is open. */
 export function useExamExpiry(): void {
   const { recordSync } = useAccount();
   const pathname = usePathname();
-  const { data: exam } = useExamInProgress();
+  const { data: exams } = useLocalQuery(['examsInProgress'], readExamsInProgress);
   const expiry = useLocalMutation(expireExam);
-  const isExamOverdue = useClock((now) => (exam ? isOverdue(exam, now) : false));
-  const overdueExamId = isExamOverdue ? exam?.id : undefined;
+  const overdueExamId = useClock((now) => exams?.find((exam) => isOverdue(exam, now))?.id);
 
   const expireAndNotify = useEffectEvent((examId: string) =>
     expiry.mutate(examId, {

@@ -11,7 +11,7 @@ export interface ExamCorrection {
 }
 
 /** A total order that reads only synced fields, so that every phone keeps the same exam. */
-function compareByPrecedence(first: ExamSummary, second: ExamSummary): number {
+export function compareByPrecedence(first: ExamSummary, second: ExamSummary): number {
   return (
     second.answeredCount - first.answeredCount ||
     Date.parse(second.startedAt) - Date.parse(first.startedAt) ||
@@ -19,12 +19,14 @@ function compareByPrecedence(first: ExamSummary, second: ExamSummary): number {
   );
 }
 
+/** Leaves another device's exam alone, because that device may hold answers that are not uploaded. */
 function findDuplicateExams(exams: ExamSummary[], now: Date): ExamCorrection[] {
   // An overdue exam is about to be scored, so it must not displace one that can still be finished.
   return exams
     .filter((exam) => exam.status === 'inProgress' && !isOverdue(exam, now))
     .sort(compareByPrecedence)
     .slice(1)
+    .filter((exam) => exam.isStartedHere)
     .map(({ id }) => ({ examId: id, changes: { status: 'abandoned' } }));
 }
 

@@ -1,6 +1,6 @@
 import type { BlueprintSection, Track } from '@/api/types';
 import { type Candidate, drawQuestionIds } from '@/features/practice/utils/draw-questions';
-import { type RandomSource, shuffleItems } from '@/lib/arrays';
+import { type RandomSource, shuffleItems, sumBy } from '@/lib/arrays';
 import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
 import { BLUEPRINT_SECTIONS } from '@/lib/labels';
 
@@ -11,14 +11,14 @@ export interface ExamCandidate extends Candidate {
 /** Divides `length` among the sections by their shares, rounding by largest remainder. */
 export function calculateSectionQuotas(track: Track, length: number) {
   const { sectionWeights } = EXAM_BLUEPRINTS[track];
-  const totalWeight = Object.values(sectionWeights).reduce((total, weight) => total + weight, 0);
+  const totalWeight = sumBy(BLUEPRINT_SECTIONS, (section) => sectionWeights[section]);
   const shares = BLUEPRINT_SECTIONS.map((section) => ({
     section,
     count: Math.floor((length * sectionWeights[section]) / totalWeight),
     remainder: (length * sectionWeights[section]) % totalWeight,
   }));
 
-  const unassignedCount = length - shares.reduce((total, { count }) => total + count, 0);
+  const unassignedCount = length - sumBy(shares, (share) => share.count);
   const roundedUpShares = [...shares]
     .sort((first, second) => second.remainder - first.remainder)
     .slice(0, unassignedCount);

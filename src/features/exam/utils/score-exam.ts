@@ -20,7 +20,7 @@ export interface Score {
 
 /** Scores the whole exam and each group that has questions. An unanswered question is wrong. */
 export function scoreExam(track: Track, items: TaggedItem[]) {
-  const { passLinePercent } = EXAM_BLUEPRINTS[track];
+  const { passLinePercent, parts } = EXAM_BLUEPRINTS[track];
 
   function scoreGroup(label: string, isInGroup: (item: TaggedItem) => boolean): Score {
     const groupItems = items.filter(isInGroup);
@@ -31,10 +31,9 @@ export function scoreExam(track: Track, items: TaggedItem[]) {
   }
 
   const overall = scoreGroup('Overall', () => true);
-  const combinedParts = [
-    scoreGroup('Knowledge', ({ blueprint }) => blueprint !== 'DCJ'),
-    scoreGroup(BLUEPRINT_SECTION_LABELS.DCJ, ({ blueprint }) => blueprint === 'DCJ'),
-  ];
+  const partScores = parts.map(({ name, sections }) =>
+    scoreGroup(name, ({ blueprint }) => sections.includes(blueprint)),
+  );
   const sections = BLUEPRINT_SECTIONS.map((section) =>
     scoreGroup(BLUEPRINT_SECTION_LABELS[section], ({ blueprint }) => blueprint === section),
   );
@@ -46,7 +45,7 @@ export function scoreExam(track: Track, items: TaggedItem[]) {
     passLinePercent,
     overall,
     /** The scores that must each meet the pass line. */
-    parts: track === 'usCombined' ? combinedParts.filter(hasQuestions) : [overall],
+    parts: parts.length > 0 ? partScores.filter(hasQuestions) : [overall],
     sections: sections.filter(hasQuestions),
     /** Weakest first. */
     modules: modules.sort((first, second) => first.percent - second.percent),

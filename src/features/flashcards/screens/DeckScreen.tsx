@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
@@ -10,9 +10,6 @@ import { useLocalQuery } from '@/store/local-data-hooks';
 
 import { DeckPlayer } from '../components/DeckPlayer';
 import { readDueDeck, readModuleDeck } from '../db/decks';
-
-/** From iOS 26, a swipe anywhere goes back by default, which conflicts with the swipe to flip. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** The deck of the route's module or, without a `moduleId`, of everything due. */
 export function DeckScreen() {
@@ -41,7 +38,6 @@ export function DeckScreen() {
 
   return (
     <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <DeckPlayer key={moduleId} deck={query.data} />
     </>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { spacing } from '@/theme/tokens';
 
 import type { Formula } from '../utils/formula';
@@ -9,6 +10,8 @@ import { appendUnit, type Solution } from '../utils/solve-formula';
 
 export function ResultCard({ formula, solution }: { formula: Formula; solution: Solution | null }) {
   const { equation, unit } = formula;
+  const resultLabel = solution && `Result: ${appendUnit(solution.resultText, unit)}`;
+  useAnnouncement(resultLabel);
 
   return (
     <HeroCard graphic={null}>
@@ -18,8 +21,7 @@ export function ResultCard({ formula, solution }: { formula: Formula; solution: 
       <View
         accessible
         role="status"
-        aria-live="polite"
-        aria-label={solution ? `Result: ${appendUnit(solution.resultText, unit)}` : 'No result yet'}
+        aria-label={resultLabel ?? 'No result yet'}
         style={styles.result}
       >
         <Text variant="metric" color={solution ? 'onHero' : 'onHeroMuted'} style={styles.value}>

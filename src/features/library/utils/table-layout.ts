@@ -1,3 +1,4 @@
+import { sumBy } from '@/lib/arrays';
 import { keepUnitsUnbroken } from '@/lib/format';
 
 export const COLUMN_GAP = 10;
@@ -12,17 +13,13 @@ const CHARACTER_WIDTHS = [
 ];
 const DEFAULT_CHARACTER_WIDTH = 9;
 
-function sumNumbers(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function estimateCharacterWidth(character: string): number {
   const match = CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character));
   return match?.width ?? DEFAULT_CHARACTER_WIDTH;
 }
 
 function estimateTextWidth(text: string): number {
-  return sumNumbers([...text].map(estimateCharacterWidth));
+  return sumBy([...text], estimateCharacterWidth);
 }
 
 /** Returns a column's narrowest readable width, which splits no word, and its unwrapped width. */
@@ -45,10 +42,10 @@ export function calculateColumnWeights(
   const [headerRow = []] = rows;
   const columns = headerRow.map((_, index) => measureColumn(rows.map((row) => row[index] ?? '')));
   const textWidth = (availableWidth - COLUMN_GAP * (columns.length - 1)) / fontScale;
-  const spareWidth = textWidth - sumNumbers(columns.map(({ minWidth }) => minWidth));
+  const spareWidth = textWidth - sumBy(columns, ({ minWidth }) => minWidth);
   if (spareWidth < 0) return null;
 
-  const totalMaxWidth = sumNumbers(columns.map(({ maxWidth }) => maxWidth));
+  const totalMaxWidth = sumBy(columns, ({ maxWidth }) => maxWidth);
   return columns.map(
     ({ minWidth, maxWidth }) => minWidth + (spareWidth * maxWidth) / totalMaxWidth,
   );

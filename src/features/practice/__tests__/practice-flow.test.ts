@@ -157,6 +157,17 @@ describe('player', () => {
     expect(screen.getByRole('button', { name: 'Remove flag' })).toBeOnTheScreen();
   });
 
+  it('still offers a paused session after another one is opened', async () => {
+    const { relaunchApp } = await startSession();
+    await pressButton(CORRECT_OPTION);
+    await relaunchApp();
+
+    await pressButton('Quick 10');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: /^Continue Oxygen Therapy/ })).toBeOnTheScreen();
+  });
+
   it('still offers the results after the paywall is closed', async () => {
     await startSession({ questions: [buildQuestion(), buildQuestionPreview({ id: 'locked' })] });
     await pressButton(CORRECT_OPTION);

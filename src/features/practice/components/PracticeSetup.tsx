@@ -9,8 +9,8 @@ import { Header } from '@/components/navigation/Header';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChipFilter } from '@/components/ui/ChipFilter';
+import { LiveText } from '@/components/ui/LiveText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import type { QuestionFilters } from '@/db/question-conditions';
 import { formatCount } from '@/lib/format';
 import { DIFFICULTIES, DIFFICULTY_LABELS, SETTING_LABELS, SETTINGS } from '@/lib/labels';
@@ -38,7 +38,7 @@ export function PracticeSetup({ title, moduleId, baseFilters, children }: Practi
 
   const filters = { ...baseFilters, difficulties, settings };
   const { data: matches } = useMatchCounts(filters);
-  const count = Math.min(requestedCount, matches?.openCount ?? 0);
+  const count = Math.min(requestedCount, matches?.playableCount ?? 0);
 
   return (
     <Screen
@@ -46,11 +46,11 @@ export function PracticeSetup({ title, moduleId, baseFilters, children }: Practi
       footer={
         matches && (
           <>
-            <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+            <LiveText variant="footnote" color="textMuted" align="center">
               {count > 0
-                ? formatCount(matches.openCount, 'question matches', 'questions match')
+                ? formatCount(matches.playableCount, 'question matches', 'questions match')
                 : 'No questions match. Try fewer filters.'}
-            </Text>
+            </LiveText>
             <Button
               label={count > 0 ? `Start ${formatCount(count, 'question')}` : 'Start'}
               isDisabled={count === 0}

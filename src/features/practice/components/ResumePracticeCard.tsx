@@ -7,8 +7,10 @@ import { useLocalQuery } from '@/store/local-data-hooks';
 
 import { readUnfinishedSession } from '../db/practice-sessions';
 
-export function ResumePracticeCard() {
-  const { data: session } = useLocalQuery(['unfinishedPractice'], readUnfinishedSession);
+export function ResumePracticeCard({ excludedSessionId }: { excludedSessionId?: string }) {
+  const { data: session } = useLocalQuery(['unfinishedPractice', excludedSessionId], (db) =>
+    readUnfinishedSession(db, excludedSessionId),
+  );
   if (!session) return null;
 
   return (

@@ -1,9 +1,10 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, max, ne } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Answer } from '@/api/types';
 import type { Database } from '@/db/connection';
 import { practiceSessions } from '@/db/schema/device-state';
+import { answers } from '@/db/schema/records';
 import {
   type Choice,
   readSessionAnswers,
@@ -80,19 +81,29 @@ export async function readPracticeSession(
   return { ...row, items };
 }
 
-/** Returns the most recently created session if it is partly answered, and null otherwise. */
-export async function readUnfinishedSession(db: Database) {
-  const [row] = await db
-    .select()
+/** Returns the unfinished session that was answered in most recently, or null. */
+export async function readUnfinishedSession(db: Database, excludedSessionId = '') {
+  const [session = null] = await db
+    .select({
+      id: practiceSessions.id,
+      title: practiceSessions.title,
+      questionIds: practiceSessions.questionIds,
+      answeredCount: countDistinct(answers.questionId),
+    })
     .from(practiceSessions)
-    .orderBy(desc(sql`rowid`))
+    .innerJoin(answers, eq(answers.sessionId, practiceSessions.id))
+    .where(and(eq(practiceSessions.isFinished, false), ne(practiceSessions.id, excludedSessionId)))
+    .groupBy(practiceSessions.id)
+    .orderBy(desc(max(answers.answeredAt)))
     .limit(1);
-  if (!row) return null;
+  return session;
+}
 
-  const answeredCount = (await readSessionAnswers(db, row.id)).size;
-  return answeredCount > 0 && answeredCount < row.questionIds.length
-    ? { ...row, answeredCount }
-    : null;
+export async function finishPracticeSession(tx: Database, sessionId: string): Promise<void> {
+  await tx
+    .update(practiceSessions)
+    .set({ isFinished: true })
+    .where(eq(practiceSessions.id, sessionId));
 }
 
 /** Keeps the first choice only: a practice question cannot be answered twice in one session. */

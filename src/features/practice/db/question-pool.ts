@@ -1,9 +1,10 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, not, sql } from 'drizzle-orm';
 
 import { countWhere } from '@/db/aggregates';
 import { isInList } from '@/db/bulk-sql';
 import type { Database } from '@/db/connection';
 import {
+  isInActiveExam,
   isQuestionCurrent,
   isQuestionInScope,
   isQuestionOnTrack,
@@ -25,23 +26,41 @@ export function readCandidates(db: Database, scope: QuestionScope, filters: Ques
     })
     .from(questions)
     .leftJoin(questionStats, eq(questionStats.questionId, questions.id))
-    .where(and(isQuestionInScope(scope), matchFilters(filters)));
+    .where(and(isQuestionInScope(scope), not(isInActiveExam), matchFilters(filters)));
 }
 
 export async function countMatches(db: Database, scope: QuestionScope, filters: QuestionFilters) {
-  const [{ totalCount, openCount } = { totalCount: 0, openCount: 0 }] = await db
-    .select({ totalCount: count(), openCount: countWhere(isQuestionOpen(scope.hasFullAccess)) })
+  const isOpen = isQuestionOpen(scope.hasFullAccess);
+  const [
+    { totalCount, openCount, playableCount } = { totalCount: 0, openCount: 0, playableCount: 0 },
+  ] = await db
+    .select({
+      totalCount: count(),
+      openCount: countWhere(isOpen),
+      playableCount: countWhere(sql`${isOpen} and not ${isInActiveExam}`),
+    })
     .from(questions)
     .where(and(isQuestionOnTrack(scope.track), matchFilters(filters)));
-  return { openCount, lockedCount: scope.hasFullAccess ? 0 : totalCount - openCount };
+  return {
+    openCount,
+    playableCount,
+    lockedCount: scope.hasFullAccess ? 0 : totalCount - openCount,
+  };
 }
 
-/** Drops the locked, retired and missing questions from `ids`, and keeps their order. */
+/** Drops from `ids` the questions that are locked, retired, missing or in an exam in progress. */
 export async function filterPlayableIds(db: Database, hasFullAccess: boolean, ids: string[]) {
   const rows = await db
     .select({ id: questions.id })
     .from(questions)
-    .where(and(isInList(questions.id, ids), isQuestionCurrent, isQuestionOpen(hasFullAccess)));
+    .where(
+      and(
+        isInList(questions.id, ids),
+        isQuestionCurrent,
+        not(isInActiveExam),
+        isQuestionOpen(hasFullAccess),
+      ),
+    );
   const playableIds = new Set(rows.map((row) => row.id));
   return ids.filter((id) => playableIds.has(id));
 }

@@ -49,17 +49,16 @@ export function ModuleSetupScreen() {
 }
 
 function ModuleSummary({ progress }: { progress: ModuleProgress }) {
-  const { answeredCount, openCount, questionCount, answerCount, correctCount } = progress;
-  const totalCount = answeredCount > openCount ? questionCount : openCount;
+  const { answeredCount, openCount, answerCount, correctCount } = progress;
 
   return (
     <HeroCard
       graphic={
         <ProgressRing
-          progress={answeredCount / totalCount}
+          progress={answeredCount / openCount}
           value={String(answeredCount)}
-          caption={`of ${totalCount}`}
-          accessibilityLabel={`${answeredCount} of ${totalCount} answered`}
+          caption={`of ${openCount}`}
+          accessibilityLabel={`${answeredCount} of ${openCount} answered`}
         />
       }
     >

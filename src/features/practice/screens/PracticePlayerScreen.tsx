@@ -17,6 +17,7 @@ import { useLocalMutation } from '@/store/local-data-hooks';
 import { LockedNextButton } from '../components/LockedNextButton';
 import { PracticeSessionLoader } from '../components/PracticeSessionLoader';
 import {
+  finishPracticeSession,
   type PracticeSession,
   saveCurrentIndex,
   savePracticeAnswer,
@@ -37,6 +38,7 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
   const saveChoice = useLocalMutation(savePracticeAnswer);
   const toggleFlag = useLocalMutation(togglePracticeFlag);
   const moveToIndex = useLocalMutation(saveCurrentIndex);
+  const finishSession = useLocalMutation(finishPracticeSession);
   const [isLeaving, setIsLeaving] = useState(false);
 
   const item = items[currentIndex];
@@ -45,7 +47,13 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
   const { question, answer, isFlagged } = item;
   const isLast = currentIndex === items.length - 1;
   const answeredCount = items.filter((other) => other.answer).length;
-  const openResults = () => router.replace(`/practice/${sessionId}/results`);
+  const canContinue = answer !== undefined || question.isInActiveExam;
+
+  function openResults() {
+    finishSession.mutate(sessionId, {
+      onSuccess: () => router.replace(`/practice/${sessionId}/results`),
+    });
+  }
 
   function leavePlayer() {
     if (answeredCount === 0) goBack();
@@ -58,12 +66,12 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
   const footer = isLast ? (
     <>
       {moduleId !== null && <LockedNextButton moduleId={moduleId} item={item} />}
-      <Button label="See results" isDisabled={!answer} onPress={openResults} />
+      <Button label="See results" isDisabled={!canContinue} onPress={openResults} />
     </>
   ) : (
     <Button
       label="Next question"
-      isDisabled={!answer}
+      isDisabled={!canContinue}
       onPress={() => moveToIndex.mutate({ sessionId, currentIndex: currentIndex + 1 })}
     />
   );

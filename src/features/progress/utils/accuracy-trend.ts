@@ -1,4 +1,5 @@
 import type { TrendPoint } from '@/components/charts/trend-layout';
+import { sumBy } from '@/lib/arrays';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, formatShortDate, listDates } from '@/lib/dates';
 import { calculatePercent } from '@/lib/format';
 
@@ -20,8 +21,8 @@ export interface AccuracyTrend {
 }
 
 function summarizeDays(days: DailyCounts[]) {
-  const answerCount = days.reduce((sum, day) => sum + day.answerCount, 0);
-  const correctCount = days.reduce((sum, day) => sum + day.correctCount, 0);
+  const answerCount = sumBy(days, (day) => day.answerCount);
+  const correctCount = sumBy(days, (day) => day.correctCount);
   return { answerCount, percent: calculatePercent(correctCount, answerCount) };
 }
 

@@ -9,8 +9,7 @@ export function describeModuleProgress({
   openCount,
   answeredCount,
 }: Counts): string {
-  // After a plan lapses, more questions can be answered than are still open.
-  const isFreeSample = openCount > 0 && openCount < questionCount && answeredCount <= openCount;
+  const isFreeSample = openCount > 0 && openCount < questionCount;
 
   if (isFreeSample) {
     return answeredCount > 0

@@ -28,6 +28,16 @@ export function FilterSheet({ filters, matchCount, onChange, onClose }: FilterSh
   return (
     <Sheet
       title="Filters"
+      height="90%"
+      footer={
+        <Button
+          label={
+            matchCount > 0 ? `Show ${formatCount(matchCount, 'question')}` : 'No questions match'
+          }
+          isDisabled={matchCount === 0}
+          onPress={onClose}
+        />
+      }
       onClose={onClose}
       titleAccessory={
         countTagFilters(filters) > 0 && (
@@ -64,13 +74,6 @@ export function FilterSheet({ filters, matchCount, onChange, onClose }: FilterSh
         modules={modules}
         selectedIds={filters.moduleIds}
         onChange={(moduleIds) => onChange({ ...filters, moduleIds })}
-      />
-      <Button
-        label={
-          matchCount > 0 ? `Show ${formatCount(matchCount, 'question')}` : 'No questions match'
-        }
-        isDisabled={matchCount === 0}
-        onPress={onClose}
       />
     </Sheet>
   );

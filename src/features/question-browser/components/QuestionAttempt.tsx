@@ -5,16 +5,14 @@ import { type RefObject, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import type { Answer } from '@/api/types';
-import { Section } from '@/components/layout/Section';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { savePracticeAnswer } from '@/features/practice/db/practice-sessions';
 import { QuestionView } from '@/features/questions/components/QuestionView';
 import type { Question } from '@/features/questions/db/question-queries';
-import { useNoteText } from '@/features/questions/hooks/use-note-text';
 import { formatShortDate } from '@/lib/dates';
 import { useLocalMutation } from '@/store/local-data-hooks';
+
+import { NoteSection } from './NoteSection';
 
 interface QuestionAttemptProps {
   question: Question;
@@ -24,7 +22,6 @@ interface QuestionAttemptProps {
 
 /** A question on its own. The student answers it, or reviews their last answer. */
 export function QuestionAttempt({ question, lastAnswer, scrollViewRef }: QuestionAttemptProps) {
-  const { data: noteText } = useNoteText(question.id);
   const saveChoice = useLocalMutation(savePracticeAnswer);
   // Each visit is a session of its own, so it records at most one answer.
   const [sessionId] = useState(() => randomUUID());
@@ -34,7 +31,7 @@ export function QuestionAttempt({ question, lastAnswer, scrollViewRef }: Questio
 
   return (
     <>
-      {lastAnswer && (
+      {lastAnswer && !question.isInActiveExam && (
         <Banner
           tone={lastAnswer.correct ? 'success' : 'danger'}
           icon={lastAnswer.correct ? CircleCheck : CircleX}
@@ -54,13 +51,7 @@ export function QuestionAttempt({ question, lastAnswer, scrollViewRef }: Questio
           saveChoice.mutate({ question, chosenIndex, sessionId, source: 'practice' })
         }
       />
-      {noteText ? (
-        <Section title="Your note">
-          <Card>
-            <Text selectable>{noteText}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <NoteSection questionId={question.id} />
     </>
   );
 }

@@ -1,24 +1,24 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/connection';
 import { isQuestionCurrent } from '@/db/question-conditions';
 import { questions } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
 import { readQuestions } from '@/features/questions/db/question-queries';
-import { selectFromLastAnswer } from '@/features/questions/db/status-conditions';
+import { selectFromLastAnswer, STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
 
-const isInActiveExam = sql`questions.id in (
-  select item.value from exam_sessions, json_each(exam_sessions.question_ids) item
-  where exam_sessions.status = 'inProgress'
-)`.mapWith(Boolean);
-
-/** Returns null for an unknown or retired id. `question` is undefined until its body is downloaded. */
+/** Returns null for an unknown id. `question` is undefined until its body is downloaded. */
 export async function readQuestionDetails(db: Database, questionId: string) {
   const [row] = await db
-    .select({ isFree: questions.isFree, isInActiveExam, lastAnswer: answers })
+    .select({
+      isFree: questions.isFree,
+      isRetired: sql`not ${isQuestionCurrent}`.mapWith(Boolean),
+      hasNote: sql`${STATUS_CONDITIONS.noted}`.mapWith(Boolean),
+      lastAnswer: answers,
+    })
     .from(questions)
     .leftJoin(answers, eq(answers.id, selectFromLastAnswer(answers.id)))
-    .where(and(eq(questions.id, questionId), isQuestionCurrent));
+    .where(eq(questions.id, questionId));
   if (!row) return null;
 
   const [question] = await readQuestions(db, [questionId]);

@@ -58,7 +58,8 @@ async function findMatchingIds(
     .innerJoin(modules, eq(modules.id, questions.moduleId))
     .where(
       and(
-        isQuestionOnTrack(track),
+        // A note stays reachable after its question is retired or the student changes track.
+        filters.statuses.includes('noted') ? undefined : isQuestionOnTrack(track),
         matchFilters(filters),
         ...filters.statuses.map((status) => STATUS_CONDITIONS[status]),
         ...terms.map((term) => sql`instr(${questionTexts.searchText}, ${term})`),

@@ -5,9 +5,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
 import { VirtualListGroup } from '@/components/ui/VirtualListGroup';
 import { formatCount } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
@@ -66,15 +66,9 @@ export function QuestionBrowserScreen() {
         header={
           <>
             <FilterChips filters={filters} onChange={setFilters} />
-            <Text
-              aria-live="polite"
-              variant="footnote"
-              weight="semibold"
-              color="textMuted"
-              style={styles.count}
-            >
+            <LiveText variant="footnote" weight="semibold" color="textMuted" style={styles.count}>
               {formatCount(totalCount, 'question')}
-            </Text>
+            </LiveText>
           </>
         }
         renderRow={(result) => (

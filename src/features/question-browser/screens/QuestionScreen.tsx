@@ -1,24 +1,24 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Timer from 'lucide-react-native/icons/timer';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { IconIllustration } from '@/components/illustrations/IconIllustration';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { AccessGate } from '@/features/billing/components/AccessGate';
+import { useAccess } from '@/features/billing/hooks/use-access';
 import { MissingContent } from '@/features/content/components/MissingContent';
 import { QuestionActions } from '@/features/questions/components/QuestionActions';
 import { useLocalQuery } from '@/store/local-data-hooks';
 
 import { QuestionAttempt } from '../components/QuestionAttempt';
+import { UnavailableQuestion } from '../components/UnavailableQuestion';
 import { type QuestionDetails, readQuestionDetails } from '../db/question-details';
 
 export function QuestionScreen() {
   const { questionId } = useLocalSearchParams<{ questionId: string }>();
+  const { hasFullAccess } = useAccess();
   const query = useLocalQuery(['questionDetails', questionId], (db) =>
     readQuestionDetails(db, questionId),
   );
@@ -32,21 +32,26 @@ export function QuestionScreen() {
   }
   if (!query.data) return <NotFoundScreen />;
 
+  const { isFree, isRetired, hasNote } = query.data;
+  if (isRetired || (hasNote && !isFree && !hasFullAccess)) {
+    return <UnavailableQuestion questionId={questionId} isRetired={isRetired} />;
+  }
+
   return (
-    <AccessGate key={questionId} isFree={query.data.isFree}>
+    <AccessGate key={questionId} isFree={isFree}>
       <UnlockedQuestion details={query.data} />
     </AccessGate>
   );
 }
 
 function UnlockedQuestion({ details }: { details: QuestionDetails }) {
-  const { question, lastAnswer, isInActiveExam } = details;
+  const { question, lastAnswer } = details;
   const scrollViewRef = useRef<ScrollView>(null);
 
-  if (!question || isInActiveExam) {
+  if (!question) {
     return (
       <Screen header={<Header title="Question" />}>
-        {isInActiveExam ? <ActiveExamMessage /> : <MissingContent itemName="questions" />}
+        <MissingContent itemName="questions" />
       </Screen>
     );
   }
@@ -58,16 +63,5 @@ function UnlockedQuestion({ details }: { details: QuestionDetails }) {
     >
       <QuestionAttempt question={question} lastAnswer={lastAnswer} scrollViewRef={scrollViewRef} />
     </Screen>
-  );
-}
-
-function ActiveExamMessage() {
-  return (
-    <StatusMessage
-      illustration={<IconIllustration icon={Timer} />}
-      title="This one is in your exam"
-      message="It opens here again when you finish, so your score stays true."
-      action={{ label: 'Go to your exam', onPress: () => router.dismissTo('/exam') }}
-    />
   );
 }

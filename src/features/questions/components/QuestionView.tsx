@@ -8,11 +8,13 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { announceAnswerResult } from '@/lib/answer-feedback';
 import { spacing } from '@/theme/tokens';
 
+import { ActiveExamMessage } from './ActiveExamMessage';
 import { QuestionStem } from './QuestionStem';
 import { QuestionTags } from './QuestionTags';
 import { Rationale } from './Rationale';
 import { RevealedOption } from './RevealedOption';
 import type { Question } from '../db/question-queries';
+import { hasQuestionChanged } from '../utils/question-changes';
 
 /** Keeps the prompt in view above the options after scrolling to them. */
 const PROMPT_ALLOWANCE = 80;
@@ -31,7 +33,7 @@ export function QuestionView({ question, answer, onChoose, scrollViewRef }: Ques
   const isMotionReduced = useReducedMotion();
   const isRevealed = answer !== undefined || !onChoose;
   const isScrollPendingRef = useRef(!isRevealed);
-  const hasChanged = answer !== undefined && answer.questionVersion !== question.version;
+  const hasChanged = answer !== undefined && hasQuestionChanged(question, answer);
 
   useEffect(() => {
     scrollViewRef?.current?.scrollTo({ y: 0, animated: false });
@@ -53,6 +55,8 @@ export function QuestionView({ question, answer, onChoose, scrollViewRef }: Ques
       animated: !isMotionReduced,
     });
   }
+
+  if (question.isInActiveExam) return <ActiveExamMessage />;
 
   return (
     <>

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import { isInList } from '@/db/bulk-sql';
 import type { Database } from '@/db/connection';
+import { isInActiveExam } from '@/db/question-conditions';
 import {
   modules,
   questionBodies,
@@ -18,6 +19,7 @@ export async function readQuestions(db: Database, ids: string[]) {
       ...getTableColumns(questions),
       stem: questionTexts.stem,
       moduleName: modules.name,
+      isInActiveExam,
     })
     .from(questions)
     .innerJoin(questionBodies, eq(questionBodies.id, questions.id))

@@ -1,6 +1,7 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/connection';
+import { isInActiveExam } from '@/db/question-conditions';
 import { modules, questions, questionTexts } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
 
@@ -28,6 +29,7 @@ export function selectQuestionSummaries(db: Database, hasFullAccess: boolean) {
       difficulty: questions.difficulty,
       stem: sql<string>`iif(${isLocked}, ${stemPreview} || '…', question_texts.stem)`,
       isLocked: isLocked.mapWith(Boolean),
+      isInActiveExam,
       isBookmarked: sql`${STATUS_CONDITIONS.bookmarked}`.mapWith(Boolean),
       hasNote: sql`${STATUS_CONDITIONS.noted}`.mapWith(Boolean),
       isLastCorrect: selectFromLastAnswer(answers.correct),

@@ -1,9 +1,9 @@
 import type { Track } from '@/api/types';
 import type { RandomSource } from '@/lib/arrays';
+import { sumBy } from '@/lib/arrays';
 import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
 import { createSeededRandom } from '@test/seeded-random';
 
-import { sumBy } from '../utils/attempt-counts';
 import { estimateScoreRange } from '../utils/score-range';
 
 describe('estimateScoreRange', () => {

@@ -1,4 +1,5 @@
 import type { BlueprintSection, Track } from '@/api/types';
+import { sumBy } from '@/lib/arrays';
 import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
 import { BLUEPRINT_SECTIONS } from '@/lib/labels';
 
@@ -31,10 +32,6 @@ export interface ModuleCounts extends AttemptCounts {
   name: string;
   /** The expected fraction of a simulated exam that is drawn from the module. */
   examShare: number;
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 function sumGroups(groups: QuestionGroup[]): AttemptCounts {

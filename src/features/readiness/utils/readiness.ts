@@ -1,11 +1,12 @@
 import type { Track } from '@/api/types';
+import { sumBy } from '@/lib/arrays';
+import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
 
 import {
   type AttemptCounts,
   countAttempts,
   type QuestionGroup,
   type SectionCounts,
-  sumBy,
 } from './attempt-counts';
 import { estimateScoreRange, type ScoreRange } from './score-range';
 
@@ -25,17 +26,12 @@ export function countSectionShortfall({ attemptCount }: AttemptCounts): number {
 }
 
 function estimateExam(sections: SectionCounts[], track: Track): Estimate {
-  const range = estimateScoreRange(sections);
-  if (track !== 'usCombined') return { range, parts: [] };
-
-  const knowledgeSections = sections.filter(({ section }) => section !== 'DCJ');
-  const judgmentSections = sections.filter(({ section }) => section === 'DCJ');
   return {
-    range,
-    parts: [
-      { name: 'Knowledge', range: estimateScoreRange(knowledgeSections) },
-      { name: 'Clinical judgment', range: estimateScoreRange(judgmentSections) },
-    ],
+    range: estimateScoreRange(sections),
+    parts: EXAM_BLUEPRINTS[track].parts.map((part) => ({
+      name: part.name,
+      range: estimateScoreRange(sections.filter(({ section }) => part.sections.includes(section))),
+    })),
   };
 }
 

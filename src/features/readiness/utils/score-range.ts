@@ -1,4 +1,6 @@
-import { type SectionCounts, sumBy } from './attempt-counts';
+import { sumBy } from '@/lib/arrays';
+
+import type { SectionCounts } from './attempt-counts';
 
 export const CONFIDENCE_PERCENT = 90;
 /** The standard normal quantile of a two-sided interval at `CONFIDENCE_PERCENT`. */

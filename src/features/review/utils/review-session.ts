@@ -3,13 +3,16 @@ import type { RandomSource } from '@/lib/arrays';
 
 const MAX_SESSION_LENGTH = 20;
 
-type ReviewCandidate = Candidate & { isLocked: boolean };
+type ReviewCandidate = Candidate & { isLocked: boolean; isInActiveExam: boolean };
+
+function isPlayable({ isLocked, isInActiveExam }: ReviewCandidate): boolean {
+  return !isLocked && !isInActiveExam;
+}
 
 export function calculateSessionLength(candidates: ReviewCandidate[]): number {
-  return Math.min(candidates.filter(({ isLocked }) => !isLocked).length, MAX_SESSION_LENGTH);
+  return Math.min(candidates.filter(isPlayable).length, MAX_SESSION_LENGTH);
 }
 
 export function drawReviewIds(candidates: ReviewCandidate[], random: RandomSource): string[] {
-  const unlockedCandidates = candidates.filter(({ isLocked }) => !isLocked);
-  return drawQuestionIds(unlockedCandidates, MAX_SESSION_LENGTH, random);
+  return drawQuestionIds(candidates.filter(isPlayable), MAX_SESSION_LENGTH, random);
 }

@@ -1,4 +1,5 @@
 import type { ScenarioAttempt, ScenarioStep } from '@/api/types';
+import { sumBy } from '@/lib/arrays';
 import type { Tone } from '@/theme/colors';
 
 import { type Decision, resolveDecisions } from './decisions';
@@ -12,8 +13,8 @@ export interface Score {
 
 export function calculateScore(decisions: Decision[]): Score {
   return {
-    points: decisions.reduce((sum, { chosenOption }) => sum + chosenOption.points, 0),
-    possiblePoints: decisions.reduce((sum, { bestOption }) => sum + bestOption.points, 0),
+    points: sumBy(decisions, ({ chosenOption }) => chosenOption.points),
+    possiblePoints: sumBy(decisions, ({ bestOption }) => bestOption.points),
   };
 }
 

@@ -34,7 +34,16 @@ export function ExamDateSheet({ profile, onSave, onClose }: StudyPlanSheetProps)
   );
 }
 
-export function DailyGoalSheet({ profile, onSave, onClose }: StudyPlanSheetProps) {
+export function DailyGoalSheet(props: StudyPlanSheetProps) {
+  return (
+    <Sheet title="Daily goal" height={360} onClose={props.onClose}>
+      <DailyGoalForm {...props} />
+    </Sheet>
+  );
+}
+
+/** Its state is inside the sheet, whose portal would deliver each keystroke a render late. */
+function DailyGoalForm({ profile, onSave }: StudyPlanSheetProps) {
   const [goalText, setGoalText] = useState(String(profile.dailyGoal));
   const dailyGoal = parseDailyGoal(goalText);
 
@@ -43,9 +52,9 @@ export function DailyGoalSheet({ profile, onSave, onClose }: StudyPlanSheetProps
   }
 
   return (
-    <Sheet title="Daily goal" height={360} onClose={onClose}>
+    <>
       <DailyGoalField isInSheet value={goalText} onChangeText={setGoalText} />
       <Button label="Save" isDisabled={dailyGoal === null} onPress={saveGoal} />
-    </Sheet>
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -41,6 +42,10 @@ export function MonitorLayout({
   const { height } = useWindowDimensions();
   const [isLoopView, setIsLoopView] = useState(false);
   const Charts = isLoopView ? LoopCharts : ScalarCharts;
+  const limitNotice = isAtExhalationLimit(settings)
+    ? 'Sliders stop here to leave time to exhale'
+    : null;
+  useAnnouncement(limitNotice);
 
   const header = (
     <Header
@@ -58,15 +63,9 @@ export function MonitorLayout({
       <View style={styles.monitor}>
         <View style={[styles.charts, { height: height * CHART_HEIGHT_FRACTION }]}>
           <Charts settings={settings} reference={reference} />
-          {isAtExhalationLimit(settings) && (
-            <MonitorText
-              role="alert"
-              aria-live="polite"
-              weight="semibold"
-              color="monitor"
-              style={styles.limitNotice}
-            >
-              Sliders stop here to leave time to exhale
+          {limitNotice !== null && (
+            <MonitorText role="alert" weight="semibold" color="monitor" style={styles.limitNotice}>
+              {limitNotice}
             </MonitorText>
           )}
         </View>

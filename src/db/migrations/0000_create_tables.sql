@@ -16,6 +16,7 @@ CREATE TABLE `modules` (
 CREATE TABLE `question_bodies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,
+	`prompt_version` integer NOT NULL,
 	`correct_index` integer NOT NULL,
 	`options` text NOT NULL,
 	`option_explanations` text NOT NULL,
@@ -59,7 +60,7 @@ CREATE TABLE `scenarios` (
 	`setting` text NOT NULL,
 	`is_free` integer NOT NULL,
 	`is_retired` integer NOT NULL,
-	`version` integer NOT NULL,
+	`version` integer DEFAULT 0 NOT NULL,
 	`case_text` text,
 	`steps` text
 );
@@ -91,7 +92,8 @@ CREATE TABLE `practice_sessions` (
 	`module_id` text,
 	`question_ids` text NOT NULL,
 	`flags` text NOT NULL,
-	`current_index` integer NOT NULL
+	`current_index` integer NOT NULL,
+	`is_finished` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `record_cursors` (
@@ -103,6 +105,10 @@ CREATE TABLE `scenario_drafts` (
 	`scenario_id` text PRIMARY KEY NOT NULL,
 	`scenario_version` integer NOT NULL,
 	`choices` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `started_exams` (
+	`exam_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sync_queue` (
@@ -150,7 +156,8 @@ CREATE TABLE `exam_sessions` (
 	`filters` text NOT NULL,
 	`flags` text NOT NULL,
 	`crossed_out_options` text NOT NULL,
-	`question_ids` text NOT NULL
+	`question_ids` text NOT NULL,
+	`question_sections` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `flashcard_reviews` (

@@ -34,7 +34,7 @@ WITH final_exam_answers AS (
 ), first_attempts AS (
   SELECT DISTINCT ON (user_id, question_id) question_id, chosen_index
   FROM scored_answers AS answer
-  JOIN questions AS question ON question.id = question_id AND question.version = question_version
+  JOIN questions AS question ON question.id = question_id AND question.prompt_version <= question_version
   ORDER BY user_id, question_id, answered_at, answer.id
 )
 SELECT

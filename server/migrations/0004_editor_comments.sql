@@ -9,6 +9,7 @@ COMMENT ON TABLE questions IS 'The question bank.';
 COMMENT ON COLUMN questions.id IS 'Lowercase words joined by hyphens, such as cannula-flow. It can never change.';
 COMMENT ON COLUMN questions.is_retired IS 'True hides it from students. Use this in place of deleting.';
 COMMENT ON COLUMN questions.version IS 'Set automatically. Leave it as it is.';
+COMMENT ON COLUMN questions.prompt_version IS 'Set automatically. Leave it as it is.';
 COMMENT ON COLUMN questions.module_id IS 'The module that it belongs to.';
 COMMENT ON COLUMN questions.stem IS 'The case, a blank line, then the question itself. Plain text.';
 COMMENT ON COLUMN questions.options IS '4 to 6 options in the order shown: {"First","Second","Third","Fourth"}';

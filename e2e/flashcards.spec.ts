@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { MS_PER_DAY } from '@/lib/dates';
-
 import { createAccount } from './support/accounts';
 import {
   getButton,
@@ -12,6 +10,7 @@ import {
   waitForSync,
 } from './support/actions';
 import { test } from './support/fixtures';
+import { setMorningClock } from './support/study-history';
 
 async function openDeck(page: Page): Promise<void> {
   await openTab(page, 'Study');
@@ -37,6 +36,7 @@ test('reviews made offline on two phones give both the same schedule', async ({
 }) => {
   const account = await createAccount({ isPaid: true });
   const phones = [page, secondPage];
+  await Promise.all(phones.map((phone) => setMorningClock(phone)));
   for (const phone of phones) await signIn(phone, account);
 
   // The merged logs are [knew, again], [again, knew] and [knew]: due in 0, 1 and 2 days.
@@ -53,7 +53,7 @@ test('reviews made offline on two phones give both the same schedule', async ({
       '2 cards due',
       '3 cards due',
     ].entries()) {
-      await phone.clock.setSystemTime(Date.now() + dayOffset * MS_PER_DAY);
+      await setMorningClock(phone, dayOffset);
       await phone.goto('/flashcards');
       await expect(phone.getByRole('img', { name: '3 of 3 studied' })).toBeVisible();
       await expect(getText(phone, expectedText)).toBeVisible();

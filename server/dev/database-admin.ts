@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 
 import pg from 'pg';
@@ -37,6 +38,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
       `create database ${getQuotedDatabaseName(databaseUrl)} template template0 encoding 'UTF8'`,
     );
   }
+}
+
+/** Creates an empty database beside the development one, and returns its address. */
+export async function createScratchDatabase(): Promise<string> {
+  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `eupnea_test_${randomUUID()}`);
+  await createDatabaseIfMissing(databaseUrl);
+  return databaseUrl;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

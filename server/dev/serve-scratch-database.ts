@@ -1,20 +1,13 @@
 // Usage: serve-scratch-database CONTENT_DIRECTORY. Serves a new database and drops it on SIGTERM.
-import { randomUUID } from 'node:crypto';
 
 import { importContent } from '../src/features/content-import/import-content.ts';
 import { CONTENT_DIRECTORY } from '../src/lib/paths.ts';
-import {
-  createDatabaseIfMissing,
-  DEV_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from './database-admin.ts';
+import { createScratchDatabase, dropDatabase } from './database-admin.ts';
 import { startDevServer } from './start-dev-server.ts';
 
 const [contentDirectory = CONTENT_DIRECTORY] = process.argv.slice(2);
-const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `eupnea_test_${randomUUID()}`);
+const databaseUrl = await createScratchDatabase();
 
-await createDatabaseIfMissing(databaseUrl);
 process.on('SIGTERM', () => void dropDatabase(databaseUrl).finally(() => process.exit()));
 
 await startDevServer(databaseUrl, async (db) => {

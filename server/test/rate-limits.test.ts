@@ -9,7 +9,7 @@ import { getClientNetwork } from '../src/features/rate-limit/client-network.ts';
 import { createTestServer, generateEmail, PASSWORD } from './support/test-server.ts';
 
 const STUDENT_IP = '192.0.2.1';
-const STRANGER_IP = '192.0.2.2';
+const ATTACKER_IP = '192.0.2.2';
 
 const productionLimits = Object.fromEntries(
   Object.keys(DEV_RATE_LIMITS).map((name) => [name, undefined]),
@@ -75,7 +75,7 @@ describe('sign-up', () => {
   it('ignores X-Forwarded-For when no proxy is trusted', async () => {
     await createForwardedClient(STUDENT_IP, { signupsPerIp: 1 }, 0).signUp();
 
-    const response = await createForwardedClient(STRANGER_IP, { signupsPerIp: 1 }, 0).signUp();
+    const response = await createForwardedClient(ATTACKER_IP, { signupsPerIp: 1 }, 0).signUp();
 
     expect(response.status).toBe(429);
   });
@@ -83,18 +83,18 @@ describe('sign-up', () => {
 
 describe('login', () => {
   it('refuses the eleventh guess from one address', async () => {
-    const client = createForwardedClient(STRANGER_IP);
+    const client = createForwardedClient(ATTACKER_IP);
 
     const statuses = await collectStatuses(11, () => client.logIn('student@example.com', 'guess'));
 
     expect(statuses.slice(-2)).toEqual([401, 429]);
   });
 
-  it('admits the owner while a stranger is refused', async () => {
+  it('admits the owner while an attacker is refused', async () => {
     const { email } = await server.createFreeUser();
     const limits = { loginsPerIpAndEmail: 2, loginsPerEmail: 3 };
-    const stranger = createForwardedClient(STRANGER_IP, limits);
-    await collectStatuses(5, () => stranger.logIn(email, 'guess'));
+    const attacker = createForwardedClient(ATTACKER_IP, limits);
+    await collectStatuses(5, () => attacker.logIn(email, 'guess'));
 
     const response = await createForwardedClient(STUDENT_IP, limits).logIn(email, PASSWORD);
 
@@ -109,7 +109,7 @@ describe('login', () => {
   });
 
   it('limits guesses spread over many accounts', async () => {
-    const client = createForwardedClient(STRANGER_IP, { loginsPerIp: 1 });
+    const client = createForwardedClient(ATTACKER_IP, { loginsPerIp: 1 });
 
     expect(await collectStatuses(2, () => client.logIn(generateEmail(), 'guess'))).toEqual([
       401, 429,
@@ -119,7 +119,7 @@ describe('login', () => {
   it('limits guesses spread over many addresses, and leaves the magic link open', async () => {
     const email = generateEmail();
     const student = createForwardedClient(STUDENT_IP, { loginsPerEmail: 1 });
-    await createForwardedClient(STRANGER_IP, { loginsPerEmail: 1 }).logIn(email, 'guess');
+    await createForwardedClient(ATTACKER_IP, { loginsPerEmail: 1 }).logIn(email, 'guess');
 
     expect((await student.logIn(email, 'guess')).status).toBe(429);
     expect((await student.requestLink(email)).status).toBe(204);
@@ -129,9 +129,9 @@ describe('login', () => {
 describe('mail', () => {
   it('sends one email address five links, which still work at the limit', async () => {
     const email = generateEmail();
-    const stranger = createForwardedClient(STRANGER_IP);
+    const attacker = createForwardedClient(ATTACKER_IP);
 
-    const statuses = await collectStatuses(6, () => stranger.requestLink(email));
+    const statuses = await collectStatuses(6, () => attacker.requestLink(email));
 
     expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
     const code = server.inbox.getLatestLink(email).searchParams.get('code');
@@ -139,7 +139,7 @@ describe('mail', () => {
   });
 
   it('limits the links that one IP address sends', async () => {
-    const client = createForwardedClient(STRANGER_IP, { mailsPerIp: 1 });
+    const client = createForwardedClient(ATTACKER_IP, { mailsPerIp: 1 });
 
     expect(await collectStatuses(2, () => client.requestLink(generateEmail()))).toEqual([204, 429]);
   });

@@ -3,13 +3,7 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
-import {
-  createDatabaseIfMissing,
-  DEV_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../../dev/database-admin.ts';
-import { DEV_ENVIRONMENT } from '../../dev/dev-environment.ts';
+import { createScratchDatabase, dropDatabase } from '../../dev/database-admin.ts';
 import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.ts';
 import { createApp } from '../../src/app.ts';
 import { parseConfig } from '../../src/config.ts';
@@ -32,7 +26,7 @@ export async function createTestServer(
   overrides: Partial<Dependencies> = {},
   environment: Record<string, string | undefined> = {},
 ) {
-  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `eupnea_test_${randomUUID()}`);
+  const databaseUrl = await createScratchDatabase();
   const inbox = await startTestInbox();
   const config = parseConfig({
     ...DEV_ENVIRONMENT,
@@ -43,7 +37,6 @@ export async function createTestServer(
   });
   const logger = createLogger('silent');
 
-  await createDatabaseIfMissing(databaseUrl);
   const db = connectDatabase(databaseUrl, logger);
   afterAll(async () => {
     await db.$client.end();

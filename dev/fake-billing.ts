@@ -27,7 +27,7 @@ export function createFakeBilling(api: ApiClient): Billing {
   const serverBilling = createServerBilling(api);
 
   return {
-    getPlans: () => Promise.resolve(PLANS),
+    getPlans: () => Promise.resolve(devSettings.billingMode === 'unavailable' ? [] : PLANS),
     purchase: (planId) =>
       simulateStore(async () =>
         getResponseData(await api.POST('/entitlement', { body: { receipt: `fake:${planId}` } })),

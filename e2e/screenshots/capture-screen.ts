@@ -3,16 +3,46 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { FONT_SCALE_EVENT } from '../../dev/dev-settings';
+
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 300;
 
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  width: number;
+  height: number;
+  fontScale: number;
+  isScanned: boolean;
+}
+
+const DEFAULT_VARIANT: Variant = {
+  colorScheme: 'light',
+  width: 390,
+  height: 844,
+  fontScale: 1,
+  isScanned: true,
+};
+const SMALL_VARIANT: Variant = { ...DEFAULT_VARIANT, width: 320, height: 640, isScanned: false };
+
 /** Ends on the default variant, so that the next steps run in it. */
-const VARIANTS = [
-  { colorScheme: 'light', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'light', width: 390, height: 844 },
-] as const;
+const VARIANTS: Record<string, Variant> = {
+  'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
+  'light-320': SMALL_VARIANT,
+  'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
+  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
+  'light-390': DEFAULT_VARIANT,
+};
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  const { colorScheme, width, height, fontScale } = variant;
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await page.evaluate(
+    `devSettings.fontScale = ${fontScale}; dispatchEvent(new Event('${FONT_SCALE_EVENT}'))`,
+  );
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // Only a browser lets the keyboard reach the hidden tabs behind the current one.
@@ -25,16 +55,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves the screen in both themes at two widths, and scans each theme with axe. */
+/** Saves the screen in every variant, and scans each theme with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const { colorScheme, width, height } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${width}`, `${name}.png`),
-    });
-    if (width === 390)
-      expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+    if (variant.isScanned)
+      expect.soft(await findSeriousViolations(page), `${name}, ${variantName}`).toEqual([]);
   }
 }

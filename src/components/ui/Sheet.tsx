@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '@/theme/theme';
@@ -15,16 +15,32 @@ import { radii, spacing } from '@/theme/tokens';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { registerOpenSheet } from './SheetHost';
 
+/** The share of a sheet's height that is text, and so grows with the font scale. */
+const TEXT_HEIGHT_RATIO = 0.4;
+
 interface SheetProps extends SheetContentProps {
   /** A snap point such as 360 or "60%". A text field or a `footer` needs one; other sheets fit their content. */
   height?: number | string;
   /** Set it to false when `onClose` may leave the sheet open, because a swipe cannot be refused. */
   canSwipeToClose?: boolean;
+  /** False leaves vertical drags to the content. Keep it constant: a change remounts `children`. */
+  canPanContent?: boolean;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps }: SheetProps) {
+export function Sheet({
+  onClose,
+  height,
+  canSwipeToClose = true,
+  canPanContent = true,
+  ...contentProps
+}: SheetProps) {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const snapPoint =
+    typeof height === 'number'
+      ? height * (1 + TEXT_HEIGHT_RATIO * Math.max(fontScale - 1, 0))
+      : height;
   const isScreenFocused = useIsFocused();
   const modalRef = useRef<BottomSheetModal>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -89,10 +105,10 @@ export function Sheet({ onClose, height, canSwipeToClose = true, ...contentProps
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      snapPoints={height ? [height] : undefined}
+      snapPoints={snapPoint ? [snapPoint] : undefined}
       enableDynamicSizing={!height}
       enablePanDownToClose={canSwipeToClose}
-      enableContentPanningGesture={canSwipeToClose}
+      enableContentPanningGesture={canPanContent}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}

@@ -34,7 +34,7 @@ interface QuestionGridSheetProps {
 }
 
 export function QuestionGridSheet({ exam, onSelect, onSubmit, onClose }: QuestionGridSheetProps) {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const columnCount = useIsCompact(SIX_COLUMN_MIN_WIDTH) ? 5 : 6;
   const [filter, setFilter] = useState<ItemFilter>('all');
@@ -42,7 +42,7 @@ export function QuestionGridSheet({ exam, onSelect, onSubmit, onClose }: Questio
   const visibleItems = filterItems(exam.items, filter);
   const unansweredCount = filterItems(exam.items, 'unanswered').length;
   const rowCount = Math.max(MIN_ROW_COUNT, Math.ceil(exam.length / columnCount));
-  const contentHeight = rowCount * ROW_HEIGHT + PINNED_HEIGHT * fontScale + insets.bottom;
+  const contentHeight = rowCount * ROW_HEIGHT + PINNED_HEIGHT + insets.bottom;
   const previousRowIndex = Math.max(0, Math.floor(exam.currentIndex / columnCount) - 1);
 
   return (

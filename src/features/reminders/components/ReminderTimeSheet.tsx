@@ -19,7 +19,12 @@ export function ReminderTimeSheet({ initialTime, onSave, onClose }: ReminderTime
 
   return (
     // A downward drag on the iOS picker wheel must not close the sheet.
-    <Sheet title="When should we remind you?" canSwipeToClose={false} onClose={onClose}>
+    <Sheet
+      title="When should we remind you?"
+      canSwipeToClose={false}
+      canPanContent={false}
+      onClose={onClose}
+    >
       <Text variant="callout" color="textMuted">
         Pick a time when you usually have a few minutes to spare.
       </Text>

@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from './support/accounts';
+import { getButton, signIn } from './support/actions';
+import { test } from './support/fixtures';
+
+test('the note field keeps its text and focus after the first character', async ({ page }) => {
+  await signIn(page, await createAccount());
+  await page.goto('/questions/oxygen-therapy-1');
+  await getButton(page, 'Add note').click();
+  const noteField = page.getByRole('textbox', { name: 'Note' });
+
+  await noteField.pressSequentially('PEEP', { delay: 100 });
+
+  await expect(noteField).toHaveValue('PEEP');
+});

@@ -27,10 +27,10 @@ const SMALL_VARIANT: Variant = { ...DEFAULT_VARIANT, width: 320, height: 640, is
 
 /** Ends on the default variant, so that the next steps run in it. */
 const VARIANTS: Record<string, Variant> = {
+  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
   'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
   'light-320': SMALL_VARIANT,
   'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
-  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
   'light-390': DEFAULT_VARIANT,
 };
 

@@ -27,9 +27,11 @@ async function uploadExam(
   { status, ageMs, answeredCount, correctCount }: ExamSeed,
 ) {
   const content = getResponseData(await api.GET('/content', { params: { query: { since: 0 } } }));
+  // An exam in progress hides the rationales of its questions, so it shares none with the others.
+  const questionOffset = status === 'inProgress' ? 1 : 0;
   const questions = content.questions
     .filter((question) => question.isLocked === false)
-    .filter((_, index) => index % 6 === 0)
+    .filter((_, index) => index % 6 === questionOffset)
     .slice(0, EXAM_LENGTH);
   const getTimestamp = (minutes: number) =>
     new Date(Date.now() - ageMs + minutes * MS_PER_MINUTE).toISOString();

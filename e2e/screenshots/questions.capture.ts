@@ -47,6 +47,7 @@ test('notes, reports and Review', async ({ page }) => {
   }
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Missed' }).click();
+  await getQuestionRows(page).first().waitFor();
   await captureScreen(page, 'review-missed');
 
   await getQuestionRows(page).first().click();

@@ -65,6 +65,9 @@ test('formulas', async ({ page }) => {
 
   await getButton(page, 'Drill this formula').click();
   await captureScreen(page, 'formula-drill');
+  await getButton(page, 'Open the calculator').click();
+  await captureScreen(page, 'formula-drill-calculator');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Show the formula').click();
   await fillNumberFields(page, { 'Your answer': '12' });
   await captureScreen(page, 'formula-drill-hint');

@@ -1,9 +1,5 @@
-import { View } from 'react-native';
-
-import { Text } from '@/components/ui/Text';
+import { ReadingPanel } from '@/components/ui/ReadingPanel';
 import type { ColorName } from '@/theme/colors';
-import { defineStyles } from '@/theme/theme';
-import { radii, spacing } from '@/theme/tokens';
 
 import {
   formatGasValue,
@@ -28,54 +24,18 @@ interface GasPanelProps {
 }
 
 export function GasPanel({ gas, highlightedNames = GAS_VALUE_NAMES }: GasPanelProps) {
-  const styles = useThemedStyles();
+  const readings = GAS_VALUE_NAMES.map((name) => {
+    const { label, unit } = GAS_INPUTS[name];
+    const value = formatGasValue(name, gas[name]);
+    return {
+      label,
+      value,
+      unit,
+      color: VALUE_COLORS[name],
+      isMuted: !highlightedNames.includes(name),
+      accessibilityLabel: [label, value, unit].join(' ').trim(),
+    };
+  });
 
-  return (
-    <View style={styles.panel}>
-      {GAS_VALUE_NAMES.map((name) => {
-        const { label, unit } = GAS_INPUTS[name];
-        const valueText = formatGasValue(name, gas[name]);
-        const isHighlighted = highlightedNames.includes(name);
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={[label, valueText, unit].join(' ').trim()}
-            style={styles.cell}
-          >
-            <Text variant="footnote" color="onMonitorMuted">
-              {label}
-            </Text>
-            <Text
-              variant="metric"
-              color={isHighlighted ? VALUE_COLORS[name] : 'onMonitorMuted'}
-              style={[styles.value, !isHighlighted && styles.mutedValue]}
-            >
-              {valueText}
-            </Text>
-            <Text variant="caption" color="onMonitorMuted">
-              {unit}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  );
+  return <ReadingPanel readings={readings} />;
 }
-
-const useThemedStyles = defineStyles(({ colors }) => ({
-  panel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.monitorGrid,
-    backgroundColor: colors.monitor,
-  },
-  cell: { flexGrow: 1, alignItems: 'center' },
-  value: { fontSize: 20, lineHeight: 26 },
-  mutedValue: { fontWeight: '400' },
-}));

@@ -33,9 +33,8 @@ describe('player', () => {
   it('shows the step’s vital signs, including a zero', async () => {
     await renderScenario();
 
-    expect(
-      screen.getByLabelText('Heart rate 132, Respiratory rate 0, Oxygen saturation 89%'),
-    ).toBeOnTheScreen();
+    for (const label of ['Heart rate 132', 'Respiratory rate 0', 'Oxygen saturation 89%'])
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
   it('shows the points, feedback and consequence of a choice', async () => {

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { defineStyles } from '@/theme/theme';
+import { radii, spacing } from '@/theme/tokens';
+
+import { Text } from './Text';
+
+interface Reading {
+  label: string;
+  value: string;
+  unit?: string;
+  color: ColorName;
+  isMuted?: boolean;
+  accessibilityLabel: string;
+}
+
+/** Clinical values side by side, as on a bedside monitor. */
+export function ReadingPanel({ readings }: { readings: Reading[] }) {
+  const styles = useThemedStyles();
+
+  return (
+    <View style={styles.panel}>
+      {readings.map(({ label, value, unit, color, isMuted, accessibilityLabel }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={accessibilityLabel}
+          style={styles.cell}
+        >
+          <Text variant="footnote" color="onMonitorMuted" maxFontSizeMultiplier={1.5}>
+            {label}
+          </Text>
+          <Text
+            variant="metric"
+            color={isMuted ? 'onMonitorMuted' : color}
+            style={[styles.value, isMuted && styles.mutedValue]}
+          >
+            {value}
+          </Text>
+          {unit ? (
+            <Text variant="caption" color="onMonitorMuted" maxFontSizeMultiplier={1.5}>
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useThemedStyles = defineStyles(({ colors }) => ({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.monitorGrid,
+    backgroundColor: colors.monitor,
+  },
+  cell: { flexGrow: 1, alignItems: 'center' },
+  value: { fontSize: 20, lineHeight: 26 },
+  mutedValue: { fontWeight: '400' },
+}));

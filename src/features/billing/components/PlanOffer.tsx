@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
+import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 
 import type { PlanId } from '@/api/types';
+import { IconIllustration } from '@/components/illustrations/IconIllustration';
 import { Screen } from '@/components/layout/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RadioCard, RadioGroup } from '@/components/ui/RadioCard';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/store/account-context';
 
@@ -29,6 +32,7 @@ export function PlanOffer() {
 
   const plans = plansQuery.data ?? [];
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
+  const isUnavailable = plansQuery.isSuccess && !selectedPlan;
 
   return (
     <Screen
@@ -49,7 +53,7 @@ export function PlanOffer() {
           )}
           <Button
             label="Restore purchases"
-            variant="text"
+            variant={isUnavailable ? 'primary' : 'text'}
             isLoading={isRestoring}
             isDisabled={isPurchasing}
             onPress={restorePurchases}
@@ -69,8 +73,12 @@ export function PlanOffer() {
           action={{ label: 'Retry', onPress: plansQuery.refetch }}
         />
       )}
-      {plansQuery.isSuccess && !selectedPlan && (
-        <Banner message="Purchases are unavailable right now. If you already have full access, restore it below." />
+      {isUnavailable && (
+        <StatusMessage
+          illustration={<IconIllustration icon={Store} />}
+          title="Purchases are unavailable right now"
+          message="If you already have full access, restore it below."
+        />
       )}
       {selectedPlan && (
         <RadioGroup label="Plan">

@@ -110,6 +110,12 @@ describe('drill', () => {
     expect(screen.getByRole('button', { name: 'Show the formula' })).toBeVisible();
   });
 
+  it('opens the calculator over a problem', async () => {
+    await pressButton('Open the calculator');
+
+    expect(screen.getByRole('heading', { name: 'Calculator' })).toBeOnTheScreen();
+  });
+
   it('does not score text that is not a number', async () => {
     await submitAnswer('2..5');
 

@@ -1,8 +1,3 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState } from 'react';
-
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
@@ -18,32 +13,19 @@ interface DrillAnswerFieldProps {
 }
 
 export function DrillAnswerField({ formula, isValid, ...props }: DrillAnswerFieldProps) {
-  const [isEquationVisible, setIsEquationVisible] = useState(false);
-  const { unit, resultPrefix, decimalPlaces, equation } = formula;
+  const { unit, resultPrefix, decimalPlaces } = formula;
   const precision =
     decimalPlaces === 0 ? 'a whole number' : formatCount(decimalPlaces, 'decimal place');
 
   return (
-    <>
-      <NumberField
-        {...props}
-        label="Your answer"
-        unit={unit}
-        leading={resultPrefix ? <Text weight="semibold">{resultPrefix}</Text> : null}
-        hint={`You can round to ${precision}.`}
-        error={props.value.trim() === '' || isValid ? undefined : 'Enter a number.'}
-        isIncomplete
-      />
-      {isEquationVisible ? (
-        <Banner tone="primary" icon={Lightbulb} message={equation} />
-      ) : (
-        <Button
-          variant="text"
-          icon={Lightbulb}
-          label="Show the formula"
-          onPress={() => setIsEquationVisible(true)}
-        />
-      )}
-    </>
+    <NumberField
+      {...props}
+      label="Your answer"
+      unit={unit}
+      leading={resultPrefix ? <Text weight="semibold">{resultPrefix}</Text> : null}
+      hint={`You can round to ${precision}.`}
+      error={props.value.trim() === '' || isValid ? undefined : 'Enter a number.'}
+      isIncomplete
+    />
   );
 }

@@ -6,16 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { RunningScore } from '@/components/ui/RunningScore';
-import { Text } from '@/components/ui/Text';
-import { ClinicalDataTable } from '@/features/questions/components/ClinicalDataTable';
 
 import { DrillAnswerField } from '../components/DrillAnswerField';
+import { DrillHelp } from '../components/DrillHelp';
 import { DrillOutcomeBanner } from '../components/DrillOutcomeBanner';
+import { DrillPrompt } from '../components/DrillPrompt';
 import { FormulaNotes } from '../components/FormulaNotes';
 import { ResultCard } from '../components/ResultCard';
 import { WorkingSteps } from '../components/WorkingSteps';
 import { useDrill } from '../hooks/use-drill';
-import { listDrillData } from '../utils/drills';
 import { findFormula } from '../utils/formula-catalog';
 
 export function FormulaDrillScreen() {
@@ -39,10 +38,7 @@ export function FormulaDrillScreen() {
       header={<Header title="Formula drills" accessory={<RunningScore results={results} />} />}
       footer={<DoubleTapGuard key={outcome}>{footer}</DoubleTapGuard>}
     >
-      <Text role="heading" variant="title">
-        {formula.title}
-      </Text>
-      <ClinicalDataTable data={listDrillData(drill)} />
+      <DrillPrompt drill={drill} problemNumber={outcome ? results.length : results.length + 1} />
       {outcome ? (
         <>
           <DrillOutcomeBanner outcome={outcome} answer={answerText.trim()} />
@@ -51,13 +47,16 @@ export function FormulaDrillScreen() {
           <FormulaNotes formula={formula} />
         </>
       ) : (
-        <DrillAnswerField
-          formula={formula}
-          value={answerText}
-          isValid={isAnswerValid}
-          onChangeText={session.setAnswerText}
-          onSubmitEditing={session.checkAnswer}
-        />
+        <>
+          <DrillAnswerField
+            formula={formula}
+            value={answerText}
+            isValid={isAnswerValid}
+            onChangeText={session.setAnswerText}
+            onSubmitEditing={session.checkAnswer}
+          />
+          <DrillHelp equation={formula.equation} />
+        </>
       )}
     </Screen>
   );

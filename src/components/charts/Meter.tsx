@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { ProgressBar, type ProgressBarProps } from './ProgressBar';
 
 /** A progress bar under its label and its value. */
 export function Meter({ valueText, ...barProps }: ProgressBarProps & { valueText: string }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.meter}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, isLargeText && styles.wrappedLabels]}>
         <Text variant="callout" style={styles.label}>
           {barProps.label}
         </Text>
@@ -24,6 +27,7 @@ export function Meter({ valueText, ...barProps }: ProgressBarProps & { valueText
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.sm },
-  labels: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
+  labels: { flexDirection: 'row', columnGap: spacing.md },
+  wrappedLabels: { flexWrap: 'wrap' },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

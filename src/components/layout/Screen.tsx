@@ -42,11 +42,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
   const isForm = layout === 'form' || layout === 'numberForm';
   const toolbarHeight = layout === 'numberForm' ? KEYBOARD_TOOLBAR_HEIGHT : 0;
   const bottomInset = isInTabs ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const hasPlainFooter = Boolean(footer) && (!header || isInTabs);
+  const isOverflowing = contentHeight > viewportHeight + spacing.lg;
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
@@ -55,6 +59,11 @@ export function Screen({
       { paddingBottom: contentInset + spacing.lg },
     ],
     children,
+    // A plain footer shows a divider only while content continues beneath it.
+    ...(hasPlainFooter && {
+      onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
+      onContentSizeChange: (_width, height) => setContentHeight(height),
+    }),
   } satisfies ScrollView['props'];
 
   return (
@@ -78,7 +87,11 @@ export function Screen({
         <KeyboardStickyView
           enabled={isForm}
           offset={{ opened: bottomInset - toolbarHeight }}
-          style={header && !isInTabs ? styles.footerBar : styles.plainFooter}
+          style={[
+            styles.footerBar,
+            hasPlainFooter && styles.plainFooter,
+            hasPlainFooter && !isOverflowing && styles.hiddenDivider,
+          ]}
         >
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -106,4 +119,5 @@ const useThemedStyles = defineStyles(({ colors }) => ({
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   plainFooter: { backgroundColor: colors.background },
+  hiddenDivider: { borderTopColor: colors.background },
 }));

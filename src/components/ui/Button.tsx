@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { defineStyles, useTheme } from '@/theme/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useThemedStyles();
   const { colors } = useTheme();
+  const isIconVisible = !useIsLargeText() && !isLoading;
   const color = LABEL_COLORS[variant];
 
   return (
@@ -44,7 +46,7 @@ export function Button({
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} />}
+      {icon && isIconVisible && <Icon icon={icon} color={color} />}
       <Text color={color} weight="semibold" align="center" style={styles.label}>
         {label}
       </Text>

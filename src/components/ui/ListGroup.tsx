@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Card } from './Card';
 import { ICON_TILE_SIZE } from './IconTile';
@@ -15,13 +16,14 @@ interface ListGroupProps {
 
 export function ListGroup({ children, hasIcons = true }: ListGroupProps) {
   const styles = useThemedStyles();
+  const isDividerInset = !useIsLargeText() && hasIcons;
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
     <Card style={styles.group}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={[styles.divider, hasIcons && styles.insetDivider]} />}
+          {index > 0 && <View style={[styles.divider, isDividerInset && styles.insetDivider]} />}
           {row}
         </Fragment>
       ))}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -17,7 +18,9 @@ interface ListRowProps {
   subtitle?: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** Replaces the chevron. */
+  /** Replaces the chevron, or follows the subtitle at large text sizes. */
+  badge?: ReactNode;
+  /** An icon or a control that replaces the chevron. */
   trailing?: ReactNode;
   isLocked?: boolean;
   onPress?: () => void;
@@ -28,13 +31,24 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  badge,
   trailing,
   isLocked,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const chevron = onPress && <Icon icon={ChevronRight} size={18} />;
+  const accessory = isLocked ? (
+    <Icon icon={Lock} size={18} />
+  ) : (
+    (!isLargeText && badge) || trailing || chevron
+  );
+  // Between an icon and an accessory, large text would break inside words.
+  const isIconHidden = isLargeText && Boolean(accessory);
+
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />}
+      {icon && !isIconHidden && <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />}
       <View style={styles.text}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (
@@ -42,8 +56,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && !isLocked && badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
-      {isLocked ? <Icon icon={Lock} size={18} /> : trailing}
+      {accessory}
     </>
   );
 
@@ -57,7 +72,6 @@ export function ListRow({
       style={styles.row}
     >
       {content}
-      {!isLocked && !trailing && <Icon icon={ChevronRight} size={18} />}
     </Touchable>
   );
 }
@@ -72,4 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  badge: { alignItems: 'flex-start', marginVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { TouchableCard } from './Card';
 import { getOptionLetter, OptionMarker, type OptionState } from './OptionMarker';
@@ -34,6 +35,8 @@ export function OptionCard({
   ...touchableProps
 }: OptionCardProps) {
   const styles = useThemedStyles();
+  const isLargeText = useIsLargeText();
+  const trailingView = trailing && <View style={styles.trailing}>{trailing}</View>;
   const labelParts = [
     getOptionLetter(index),
     text,
@@ -50,13 +53,15 @@ export function OptionCard({
       isSelected={state === 'selected'}
       style={[
         styles.card,
+        isLargeText && styles.stackedCard,
         state === 'correct' && styles.correct,
         state === 'incorrect' && styles.incorrect,
         isCrossedOut && styles.crossedOutCard,
       ]}
     >
       <OptionMarker index={index} state={state} />
-      <View style={styles.text}>
+      {isLargeText && trailingView}
+      <View style={[styles.text, isLargeText ? styles.stackedText : styles.inlineText]}>
         <Text
           color={isCrossedOut ? 'textMuted' : 'text'}
           style={isCrossedOut && styles.crossedOutText}
@@ -69,17 +74,20 @@ export function OptionCard({
           </Text>
         ) : null}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!isLargeText && trailingView}
     </TouchableCard>
   );
 }
 
 const useThemedStyles = defineStyles(({ colors }) => ({
   card: { flexDirection: 'row', padding: spacing.md },
+  stackedCard: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   correct: { borderColor: colors.success, backgroundColor: colors.successSoft },
   incorrect: { borderColor: colors.danger, backgroundColor: colors.dangerSoft },
   crossedOutCard: { backgroundColor: colors.background },
   crossedOutText: { textDecorationLine: 'line-through' },
-  text: { flex: 1, gap: spacing.xs, paddingTop: 1 },
+  text: { gap: spacing.xs, paddingTop: 1 },
+  inlineText: { flex: 1 },
+  stackedText: { width: '100%' },
   trailing: { paddingTop: 3 },
 }));

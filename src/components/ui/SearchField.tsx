@@ -1,6 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 
+import { useIsLargeText } from '@/theme/use-is-large-text';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -14,12 +16,14 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <TextField
       label={label}
       isLabelHidden
       role="searchbox"
-      placeholder={label}
+      placeholder={isLargeText ? 'Search' : label}
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_QUERY_LENGTH}

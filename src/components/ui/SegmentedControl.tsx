@@ -63,7 +63,7 @@ const useThemedStyles = defineStyles(({ colors, isDark }) => ({
     maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: isDark ? colors.background : colors.surface },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -22,13 +23,19 @@ export function StatusMessage({
   action,
   children,
 }: StatusMessageProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.container}>
       {illustration}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text color="textMuted" align="center" style={styles.message}>
+      <Text
+        color="textMuted"
+        align="center"
+        style={isLargeText ? styles.wideMessage : styles.message}
+      >
         {message}
       </Text>
       {(action ?? children) && (
@@ -50,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   message: { maxWidth: 300 },
+  wideMessage: { maxWidth: '100%' },
   actions: { minWidth: 240, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
 });

@@ -14,12 +14,13 @@ import { spacing } from '@/theme/tokens';
 
 /** The height that the logo, the text and the buttons need. */
 const RESERVED_HEIGHT = 500;
+const DESCRIPTION_WIDTH = 304;
 
 export function WelcomeScreen() {
   const { sessionStore } = useRuntime();
   const endReason = useStore(sessionStore, (state) => state.endReason);
-  const { height } = useWindowDimensions();
-  const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT));
+  const { height, fontScale } = useWindowDimensions();
+  const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT * fontScale));
 
   return (
     <Screen
@@ -54,7 +55,7 @@ export function WelcomeScreen() {
         <Text role="heading" variant="display" align="center">
           {'Breathe easy\non exam day'}
         </Text>
-        <Text color="textMuted" align="center" style={styles.description}>
+        <Text color="textMuted" align="center" style={{ maxWidth: DESCRIPTION_WIDTH * fontScale }}>
           Board-style practice for respiratory therapy students in the US and Canada.
         </Text>
       </View>
@@ -71,5 +72,4 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
   },
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  description: { maxWidth: 304 },
 });

@@ -29,7 +29,7 @@ export function DailyChallengeRow() {
       <ListRow
         {...rowProps}
         subtitle={`${correctCount} of ${questionIds.length} correct`}
-        trailing={<Badge label="Done" tone="success" icon={Check} />}
+        badge={<Badge label="Done" tone="success" icon={Check} />}
       />
     );
   }
@@ -38,7 +38,7 @@ export function DailyChallengeRow() {
       <ListRow
         {...rowProps}
         subtitle={`${answeredCount} of ${questionIds.length} answered`}
-        trailing={<Badge label="Resume" tone="primary" />}
+        badge={<Badge label="Resume" tone="primary" />}
       />
     );
   }

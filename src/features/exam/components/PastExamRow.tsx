@@ -16,7 +16,7 @@ export function PastExamRow({ exam }: { exam: ExamSummary }) {
       title={formatLongDate(exam.startedAt)}
       subtitle={exam.status === 'expired' ? `${description}\nTime ran out` : description}
       // The tone implies no verdict: a combined exam can pass overall and still fail in one part.
-      trailing={
+      badge={
         exam.scorePct === null ? (
           <Badge label="Abandoned" />
         ) : (

@@ -45,7 +45,7 @@ function DeckList() {
                 icon={getModuleIcon(moduleId)}
                 title={title}
                 subtitle={describeDeck(summary, today)}
-                trailing={
+                badge={
                   summary.dueCount > 0 && <Badge tone="primary" label={`${summary.dueCount} due`} />
                 }
                 onPress={() => router.navigate(`/flashcards/${moduleId}`)}

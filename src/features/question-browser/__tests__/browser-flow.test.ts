@@ -37,6 +37,14 @@ describe('browser', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('includes a match outside the stem in the row’s accessibility label', async () => {
+    await renderApp({ url: '/questions', content });
+
+    await fillField('Search questions', 'helio');
+
+    expect(screen.getByLabelText(/, Option: Heliox$/)).toBeOnTheScreen();
+  });
+
   it('removes a filter from the sheet with its chip', async () => {
     await renderApp({ url: '/questions', content });
     await pressButton('Filters');

@@ -41,21 +41,22 @@ export function SearchResultRow({ result, terms, isNoteVisible }: SearchResultRo
     );
   }
 
-  function renderDetail() {
+  function buildDetail() {
     const passage = findMatchingPassage(result.stem, result.passages, terms);
-    if (!passage) return isNoteVisible && `Note: ${result.noteText}`;
-    return (
-      <>
-        {SOURCE_LABELS[passage.source]}: {renderExcerpt(passage.text, lineLength / 2, 'footnote')}
-      </>
-    );
+    if (!passage) return isNoteVisible ? { text: `Note: ${result.noteText}` } : undefined;
+
+    const prefix = `${SOURCE_LABELS[passage.source]}: `;
+    return {
+      text: prefix + passage.text,
+      excerpt: [prefix, ...renderExcerpt(passage.text, lineLength / 2, 'footnote')],
+    };
   }
 
   return (
     <QuestionSummaryRow
       summary={result}
       excerpt={terms.length > 0 ? renderExcerpt(result.stem, lineLength, 'callout') : undefined}
-      detail={renderDetail()}
+      detail={buildDetail()}
     />
   );
 }

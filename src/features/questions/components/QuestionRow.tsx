@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { defineStyles } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { splitParagraphs } from '../utils/stem';
 
@@ -33,12 +34,12 @@ export function getAnswerStatus(answer: { correct: boolean } | undefined): Quest
   return answer.correct ? 'correct' : 'missed';
 }
 
-interface QuestionRowProps {
+export interface QuestionRowProps {
   stem: string;
   /** Replaces the start of the stem, for example with a highlighted match. */
   excerpt?: ReactNode;
   /** Text set off below the stem, such as a matching option. */
-  detail?: ReactNode;
+  detail?: { text: string; excerpt?: ReactNode };
   caption: string;
   statuses: QuestionStatus[];
   onPress: () => void;
@@ -53,11 +54,12 @@ export function QuestionRow({
   onPress,
 }: QuestionRowProps) {
   const styles = useThemedStyles();
+  const lineCount = useIsLargeText() ? 4 : 2;
   const stemText = splitParagraphs(stem).join(' ');
 
   return (
     <Touchable
-      aria-label={[caption, ...statuses, stemText].join(', ')}
+      aria-label={[caption, ...statuses, stemText, detail?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -65,17 +67,17 @@ export function QuestionRow({
         <Text
           variant="callout"
           color={statuses.includes('locked') ? 'textMuted' : 'text'}
-          numberOfLines={2}
+          numberOfLines={lineCount}
         >
           {excerpt ?? stemText}
         </Text>
-        {detail ? (
+        {detail && (
           <View style={styles.detail}>
-            <Text variant="footnote" numberOfLines={2}>
-              {detail}
+            <Text variant="footnote" numberOfLines={lineCount}>
+              {detail.excerpt ?? detail.text}
             </Text>
           </View>
-        ) : null}
+        )}
         <Text variant="footnote" color="textMuted">
           {caption}
         </Text>

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 
 import { DIFFICULTY_LABELS } from '@/lib/labels';
 
-import { QuestionRow, type QuestionStatus } from './QuestionRow';
+import { QuestionRow, type QuestionRowProps, type QuestionStatus } from './QuestionRow';
 import type { QuestionSummary } from '../db/question-summaries';
 
 function getStatuses(summary: QuestionSummary): QuestionStatus[] {
@@ -16,10 +15,8 @@ function getStatuses(summary: QuestionSummary): QuestionStatus[] {
   return statuses;
 }
 
-interface QuestionSummaryRowProps {
+interface QuestionSummaryRowProps extends Pick<QuestionRowProps, 'excerpt' | 'detail'> {
   summary: QuestionSummary;
-  excerpt?: ReactNode;
-  detail?: ReactNode;
 }
 
 /** A row of the bank, which opens its question on its own. */

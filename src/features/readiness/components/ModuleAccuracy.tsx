@@ -22,7 +22,7 @@ export function ModuleAccuracy({ modules }: { modules: ModuleCounts[] }) {
             icon={getModuleIcon(id)}
             title={name}
             subtitle={`${correctCount} of ${attemptCount} correct`}
-            trailing={accuracyPercent !== null && <AccuracyBadge percent={accuracyPercent} />}
+            badge={accuracyPercent !== null && <AccuracyBadge percent={accuracyPercent} />}
             onPress={() => router.navigate(`/modules/${id}`)}
           />
         ))}

@@ -40,7 +40,7 @@ export function ScenarioSection({ title, scenarios, isLocked }: ScenarioGroup) {
             title={scenario.title}
             subtitle={describeScenario(scenario)}
             isLocked={isLocked}
-            trailing={
+            badge={
               scenario.bestAttempt && (
                 <Badge {...describeBestAttempt(scenario.bestAttempt, scenario.steps)} />
               )

@@ -28,7 +28,7 @@ export function ModuleList({ title, modules, isLocked }: ModuleListProps) {
             title={progress.name}
             subtitle={describeModuleProgress(progress)}
             isLocked={isLocked}
-            trailing={
+            badge={
               progress.answerCount > 0 && (
                 <AccuracyBadge
                   percent={calculatePercent(progress.correctCount, progress.answerCount)}

@@ -77,7 +77,7 @@ export function ChallengeListScreen() {
             tone={isSolved ? 'success' : 'primary'}
             title={title}
             subtitle={topic}
-            trailing={isSolved && <Badge label="Solved" tone="success" />}
+            badge={isSolved && <Badge label="Solved" tone="success" />}
             onPress={() => openChallenge(id)}
           />
         ))}

@@ -1,15 +1,20 @@
-import { and, eq } from 'drizzle-orm';
+import { subtle } from 'node:crypto';
+
+import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { Config } from '../../config.ts';
+import type { Database } from '../../db/connection.ts';
 import { authSessions } from '../../db/schema/accounts.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { memoizeByIdentity } from '../../lib/memoize.ts';
 
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
 const ALGORITHM = 'HS256';
+const KEY_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 
 const payloadSchema = z.object({
   sub: z.uuid(),
@@ -24,7 +29,25 @@ export interface AccessClaims {
   canSetPassword?: boolean;
 }
 
-export function signAccessToken(config: Config, claims: AccessClaims): Promise<string> {
+/** Given the secret's bytes instead, jose imports the key again for every token. */
+const getSigningKey = memoizeByIdentity(({ accessTokenSecret }: Config) =>
+  subtle.importKey('raw', Buffer.from(accessTokenSecret), KEY_ALGORITHM, false, ['sign', 'verify']),
+);
+
+const getSessionQuery = memoizeByIdentity((db: Database) =>
+  db
+    .select({ id: authSessions.id })
+    .from(authSessions)
+    .where(
+      and(
+        eq(authSessions.id, sql.placeholder('sessionId')),
+        eq(authSessions.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('select_auth_session'),
+);
+
+export async function signAccessToken(config: Config, claims: AccessClaims): Promise<string> {
   return new SignJWT({
     sub: claims.userId,
     sid: claims.sessionId,
@@ -33,12 +56,12 @@ export function signAccessToken(config: Config, claims: AccessClaims): Promise<s
     .setProtectedHeader({ alg: ALGORITHM })
     .setIssuedAt()
     .setExpirationTime(ACCESS_TOKEN_LIFETIME)
-    .sign(Buffer.from(config.accessTokenSecret));
+    .sign(await getSigningKey(config));
 }
 
 async function verifyAccessToken(config: Config, token: string): Promise<AccessClaims | null> {
   try {
-    const { payload } = await jwtVerify(token, Buffer.from(config.accessTokenSecret), {
+    const { payload } = await jwtVerify(token, await getSigningKey(config), {
       algorithms: [ALGORITHM],
     });
     const { data } = payloadSchema.safeParse(payload);
@@ -65,10 +88,8 @@ export async function authenticateRequest(
   if (!claims)
     throw new ApiError('invalid_token', 'The access token is missing, invalid or expired.');
 
-  const sessionCount = await db.$count(
-    authSessions,
-    and(eq(authSessions.id, claims.sessionId), eq(authSessions.userId, claims.userId)),
-  );
-  if (sessionCount === 0) throw createRevokedTokenError();
+  const { sessionId, userId } = claims;
+  const [session] = await getSessionQuery(db).execute({ sessionId, userId });
+  if (!session) throw createRevokedTokenError();
   return claims;
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.ts';
 import { cursorQuerySchema } from '../../lib/field-schemas.ts';
-import { readEntitlement } from '../entitlement/entitlements.ts';
+import { readContentAccess } from './content-access.ts';
 import { getGzippedFullDownload } from './full-download-cache.ts';
-import { buildEmptyUpdate, readContentUpdate, readContentVersion } from './read-content-update.ts';
+import { buildEmptyUpdate, readContentUpdate } from './read-content-update.ts';
 import { contentUpdateSchema } from './schemas.ts';
 
 const getContentRoute = defineRoute(
@@ -17,10 +17,7 @@ const getContentRoute = defineRoute(
     response: contentUpdateSchema,
   },
   async ({ db, auth, query }, res) => {
-    const [{ active: hasFullAccess }, version] = await Promise.all([
-      readEntitlement(db, auth.userId),
-      readContentVersion(db),
-    ]);
+    const { version, hasFullAccess } = await readContentAccess(db, auth.userId);
     if (query.since === version) {
       res.json(buildEmptyUpdate(version, hasFullAccess));
       return;

@@ -4,12 +4,19 @@ import type { Database } from '../../db/connection.ts';
 import { entitlements } from '../../db/schema/accounts.ts';
 import type { Purchase } from './receipt-verifier.ts';
 
+export function isEntitlementActive({
+  active,
+  expiresAt,
+}: typeof entitlements.$inferSelect): boolean {
+  const isExpired = expiresAt !== null && Date.parse(expiresAt) <= Date.now();
+  return active && !isExpired;
+}
+
 export async function readEntitlement(db: Database, userId: string) {
   const [row] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
   if (!row) return { active: false, plan: null, expiresAt: null };
 
-  const isExpired = row.expiresAt !== null && Date.parse(row.expiresAt) <= Date.now();
-  return { active: row.active && !isExpired, plan: row.plan, expiresAt: row.expiresAt };
+  return { active: isEntitlementActive(row), plan: row.plan, expiresAt: row.expiresAt };
 }
 
 export async function grantEntitlement(

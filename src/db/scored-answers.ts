@@ -1,7 +1,4 @@
-import { count, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/sqlite-core';
-
-import { answers } from './schema/records';
+import { sql } from 'drizzle-orm';
 
 /**
  * A condition on `answers`. Every answer is scored, except one in an exam that is still in progress
@@ -18,18 +15,3 @@ export const isScoredAnswer = sql`(
     )
   )
 )`;
-
-/** A subquery with one row for each question that has a scored answer. */
-export const questionStats = new QueryBuilder({ casing: 'snake_case' })
-  .select({
-    questionId: answers.questionId,
-    answerCount: count().as('answer_count'),
-    correctCount: sql<number>`sum(${answers.correct})`.as('correct_count'),
-    lastAnsweredAt: sql<string | null>`max(${answers.answeredAt})`.as('last_answered_at'),
-    // SQLite takes an unaggregated column from the row that holds the only max().
-    isLastCorrect: answers.correct,
-  })
-  .from(answers)
-  .where(isScoredAnswer)
-  .groupBy(answers.questionId)
-  .as('question_stats');

@@ -1,12 +1,11 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQLiteColumn, type SQLiteTable, SQLiteTransaction } from 'drizzle-orm/sqlite-core';
 
 import type { Profile, RecordKind, RecordPage } from '@/api/types';
 
 import { upsertRows } from './bulk-sql';
 import { SINGLETON_ID } from './columns';
 import type { Database } from './connection';
-import { syncQueue } from './schema/device-state';
 import * as tables from './schema/records';
 
 export type RecordsByKind = { [Kind in RecordKind]: RecordPage[Kind][number] } & {
@@ -77,14 +76,15 @@ export async function saveRecord<Kind extends SyncedKind>(
   const row: Record<string, unknown> = record;
   const recordKey = String(row[keyColumn.name] ?? SINGLETON_ID);
 
-  await db.transaction(async (tx) => {
+  async function writeRecord(tx: Database): Promise<void> {
     await upsertRows(tx, table, [row], replaceCondition);
-    // The entry gets a new id, so that a push already under way does not confirm this change.
-    await tx
-      .delete(syncQueue)
-      .where(and(eq(syncQueue.kind, kind), eq(syncQueue.recordKey, recordKey)));
-    await tx.insert(syncQueue).values({ kind, recordKey });
-  });
+    // A replaced entry gets a new id, so that a push already under way does not confirm this change.
+    await tx.run(sql`replace into sync_queue (kind, record_key) values (${kind}, ${recordKey})`);
+  }
+
+  // Inside a transaction, a savepoint would only add two statements.
+  const isInTransaction: boolean = db instanceof SQLiteTransaction;
+  await (isInTransaction ? writeRecord(db) : db.transaction(writeRecord));
 }
 
 /** Stores the server's copies, except where the local copy is newer. */

@@ -64,8 +64,9 @@ export async function openAccount(
       await Promise.all([recordSync.runNow(), contentSync.runNow()]);
     },
 
-    async runWrite(write) {
+    async runWrite(write, onCommit) {
       const result = await db.transaction(write);
+      onCommit?.(result);
       progressTracker.updateAfterWrite();
       recordSync.runSoon();
       await refreshQueries();

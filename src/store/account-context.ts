@@ -27,8 +27,11 @@ export interface Account {
   /** Checks the entitlement, then downloads content. */
   contentSync: BackgroundTask;
   syncAll: () => Promise<void>;
-  /** Runs `write` in a transaction, refreshes the queries on screen and schedules a push. */
-  runWrite: <Result>(write: (tx: Database) => Promise<Result>) => Promise<Result>;
+  /** Runs `write` in a transaction, calls `onCommit`, schedules a push and refreshes the queries. */
+  runWrite: <Result>(
+    write: (tx: Database) => Promise<Result>,
+    onCommit?: (result: Result) => void,
+  ) => Promise<Result>;
   close: () => Promise<void>;
 }
 

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import type { Database } from '@/db/connection';
 
 import { useAccount } from './account-context';
 import { showToast } from './toast-store';
+import { useDeferredIsFocused } from './use-deferred-is-focused';
 
 type LocalQueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
@@ -21,8 +21,12 @@ export function useLocalQuery<Data>(
   options?: LocalQueryOptions<NoInfer<Data>>,
 ) {
   const { db } = useAccount();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredIsFocused();
   return useQuery({ ...options, queryKey, queryFn: () => read(db), subscribed: isFocused });
+}
+
+function showSaveError(): void {
+  showToast({ message: 'That didn’t save. Check your free storage and try again.' });
 }
 
 /** Writes to SQLite in one transaction, and tells the student if the write fails. */
@@ -32,7 +36,26 @@ export function useLocalMutation<Result, Variables = void>(
   const { runWrite } = useAccount();
   return useMutation({
     mutationFn: (variables: Variables) => runWrite((tx) => write(tx, variables)),
-    onError: () =>
-      showToast({ message: 'That didn’t save. Check your free storage and try again.' }),
+    onError: showSaveError,
   });
+}
+
+/**
+ * Like `useLocalMutation`, for the most frequent taps. On commit, `applyResult` updates the cached
+ * data of `queryKey`, so the screen does not wait for a read. It has no pending state to render.
+ */
+export function useWriteThrough<Data, Result, Variables>(
+  queryKey: readonly unknown[],
+  write: (tx: Database, variables: Variables) => Promise<Result>,
+  applyResult: (data: Data, result: Result) => Data,
+): (variables: Variables) => void {
+  const { runWrite, queryClient } = useAccount();
+
+  function updateCache(result: Result): void {
+    queryClient.setQueryData<Data>(queryKey, (data) => data && applyResult(data, result));
+  }
+
+  return (variables) => {
+    runWrite((tx) => write(tx, variables), updateCache).catch(showSaveError);
+  };
 }

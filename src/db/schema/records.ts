@@ -50,13 +50,9 @@ export const answers = sqliteTable(
       table.correct,
       table.source,
       table.sessionId,
+      table.localDate,
     ),
-    index('answers_session_index').on(
-      table.sessionId,
-      table.questionId,
-      table.answeredAt,
-      table.id,
-    ),
+    index('answers_session_index').on(table.sessionId),
     index('answers_date_index').on(table.localDate),
   ],
 );

@@ -1,11 +1,7 @@
 // Each edit names the state to reach, not a step to take, so that a double tap acts once.
 import type { ExamSession } from '@/api/types';
 import type { Database } from '@/db/connection';
-import {
-  type Choice,
-  readSessionAnswers,
-  saveAnswer,
-} from '@/features/questions/db/answer-queries';
+import { type Choice, readSessionAnswer, saveAnswer } from '@/features/questions/db/answer-queries';
 import type { Question } from '@/features/questions/db/question-queries';
 import { toggleItem } from '@/lib/arrays';
 
@@ -58,7 +54,7 @@ export function saveExamChoice(
       isCrossedOut: false,
     });
 
-    const previous = (await readSessionAnswers(tx, examId)).get(question.id);
+    const previous = await readSessionAnswer(tx, examId, question.id);
     if (previous?.chosenIndex === chosenIndex && previous.questionVersion === question.version)
       return;
     await saveAnswer(tx, { question, chosenIndex, sessionId: examId, source: 'exam' });

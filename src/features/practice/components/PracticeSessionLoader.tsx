@@ -6,9 +6,9 @@ import { Header } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { AccessGate } from '@/features/billing/components/AccessGate';
-import { useLocalQuery } from '@/store/local-data-hooks';
 
-import { type PracticeSession, readPracticeSession } from '../db/practice-sessions';
+import type { PracticeSession } from '../db/practice-sessions';
+import { usePracticeSession } from '../hooks/use-practice-session';
 
 /** Loads the route's session, and covers its loading, error, missing and locked states. */
 export function PracticeSessionLoader({
@@ -17,9 +17,7 @@ export function PracticeSessionLoader({
   children: (session: PracticeSession) => ReactNode;
 }) {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  const query = useLocalQuery(['practiceSession', sessionId], (db) =>
-    readPracticeSession(db, sessionId),
-  );
+  const query = usePracticeSession(sessionId);
 
   if (!query.isSuccess) {
     return (

@@ -7,6 +7,7 @@ import { practiceSessions } from '@/db/schema/device-state';
 import { answers } from '@/db/schema/records';
 import {
   type Choice,
+  readSessionAnswer,
   readSessionAnswers,
   saveAnswer,
 } from '@/features/questions/db/answer-queries';
@@ -110,9 +111,9 @@ export async function finishPracticeSession(tx: Database, sessionId: string): Pr
 export async function savePracticeAnswer(
   tx: Database,
   choice: Choice & { sessionId: string },
-): Promise<void> {
-  const answersByQuestionId = await readSessionAnswers(tx, choice.sessionId);
-  if (!answersByQuestionId.has(choice.question.id)) await saveAnswer(tx, choice);
+): Promise<Answer> {
+  const previous = await readSessionAnswer(tx, choice.sessionId, choice.question.id);
+  return previous ?? saveAnswer(tx, choice);
 }
 
 export async function togglePracticeFlag(
@@ -126,6 +127,7 @@ export async function togglePracticeFlag(
 export async function saveCurrentIndex(
   tx: Database,
   { sessionId, currentIndex }: { sessionId: string; currentIndex: number },
-): Promise<void> {
+): Promise<number> {
   await tx.update(practiceSessions).set({ currentIndex }).where(eq(practiceSessions.id, sessionId));
+  return currentIndex;
 }

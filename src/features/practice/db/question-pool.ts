@@ -1,4 +1,4 @@
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { and, count, not, sql } from 'drizzle-orm';
 
 import { countWhere } from '@/db/aggregates';
 import { isInList } from '@/db/bulk-sql';
@@ -14,18 +14,18 @@ import {
   type QuestionScope,
 } from '@/db/question-conditions';
 import { questions } from '@/db/schema/content';
-import { questionStats } from '@/db/scored-answers';
+import { answers } from '@/db/schema/records';
+import { selectFromLastAnswer } from '@/features/questions/db/status-conditions';
 
 export function readCandidates(db: Database, scope: QuestionScope, filters: QuestionFilters) {
   return db
     .select({
       id: questions.id,
       blueprint: questions.blueprint,
-      lastAnsweredAt: questionStats.lastAnsweredAt,
-      isLastCorrect: questionStats.isLastCorrect,
+      lastAnsweredAt: selectFromLastAnswer(answers.answeredAt),
+      isLastCorrect: selectFromLastAnswer(answers.correct),
     })
     .from(questions)
-    .leftJoin(questionStats, eq(questionStats.questionId, questions.id))
     .where(and(isQuestionInScope(scope), not(isInActiveExam), matchFilters(filters)));
 }
 

@@ -19,10 +19,9 @@ import { PracticeSessionLoader } from '../components/PracticeSessionLoader';
 import {
   finishPracticeSession,
   type PracticeSession,
-  saveCurrentIndex,
-  savePracticeAnswer,
   togglePracticeFlag,
 } from '../db/practice-sessions';
+import { usePracticeWrites } from '../hooks/use-practice-session';
 
 export function PracticePlayerScreen() {
   return (
@@ -35,9 +34,8 @@ export function PracticePlayerScreen() {
 function PracticePlayer({ session }: { session: PracticeSession }) {
   const { id: sessionId, source, moduleId, items, currentIndex } = session;
   const scrollViewRef = useRef<ScrollView>(null);
-  const saveChoice = useLocalMutation(savePracticeAnswer);
+  const { saveChoice, moveToIndex } = usePracticeWrites(sessionId);
   const toggleFlag = useLocalMutation(togglePracticeFlag);
-  const moveToIndex = useLocalMutation(saveCurrentIndex);
   const finishSession = useLocalMutation(finishPracticeSession);
   const [isLeaving, setIsLeaving] = useState(false);
 
@@ -72,7 +70,7 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
     <Button
       label="Next question"
       isDisabled={!canContinue}
-      onPress={() => moveToIndex.mutate({ sessionId, currentIndex: currentIndex + 1 })}
+      onPress={() => moveToIndex({ sessionId, currentIndex: currentIndex + 1 })}
     />
   );
 
@@ -103,7 +101,7 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
         question={question}
         answer={answer}
         scrollViewRef={scrollViewRef}
-        onChoose={(chosenIndex) => saveChoice.mutate({ question, chosenIndex, sessionId, source })}
+        onChoose={(chosenIndex) => saveChoice({ question, chosenIndex, sessionId, source })}
       />
       {isLeaving && (
         <Sheet title="Take a break?" onClose={() => setIsLeaving(false)}>

@@ -1,32 +1,51 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, count, eq, gt, not, sql } from 'drizzle-orm';
 
 import { countWhere, sumValues } from '@/db/aggregates';
 import type { Database } from '@/db/connection';
 import { hasTrack, isQuestionOpen, type QuestionScope } from '@/db/question-conditions';
 import { modules, questions } from '@/db/schema/content';
-import { questionStats } from '@/db/scored-answers';
+import { answers } from '@/db/schema/records';
+import { isScoredAnswer } from '@/db/scored-answers';
+
+/** A subquery with one row for each question on the track, and the counts of its scored answers. */
+function selectQuestionStats(db: Database, { track, hasFullAccess }: QuestionScope) {
+  return db
+    .select({
+      moduleId: questions.moduleId,
+      isRetired: questions.isRetired,
+      isFree: questions.isFree,
+      isOpen: isQuestionOpen(hasFullAccess).as('is_open'),
+      answerCount: count(answers.questionId).as('answer_count'),
+      correctCount: countWhere(answers.correct).as('correct_count'),
+    })
+    .from(questions)
+    .leftJoin(answers, and(eq(answers.questionId, questions.id), isScoredAnswer))
+    .where(hasTrack(track))
+    .groupBy(questions.id)
+    .as('question_stats');
+}
 
 /** Returns each module that has questions on the student's track, in the order of the bank. */
-export function readModuleProgress(db: Database, { track, hasFullAccess }: QuestionScope) {
-  const isCurrent = not(questions.isRetired);
-  const isOpen = sql`${isCurrent} and ${isQuestionOpen(hasFullAccess)}`;
+export function readModuleProgress(db: Database, scope: QuestionScope) {
+  const stats = selectQuestionStats(db, scope);
+  const isCurrent = not(stats.isRetired);
+  const isOpen = sql`${isCurrent} and ${stats.isOpen}`;
 
   return db
     .select({
       id: modules.id,
       name: modules.name,
       questionCount: countWhere(isCurrent),
-      freeCount: countWhere(sql`${isCurrent} and ${questions.isFree}`),
+      freeCount: countWhere(sql`${isCurrent} and ${stats.isFree}`),
       openCount: countWhere(isOpen),
-      answeredCount: countWhere(sql`${questionStats.questionId} is not null and ${isOpen}`),
+      answeredCount: countWhere(sql`${isOpen} and ${stats.answerCount} > 0`),
       // Accuracy keeps the answers to questions that have since been retired or locked.
-      answerCount: sumValues(questionStats.answerCount),
-      correctCount: sumValues(questionStats.correctCount),
+      answerCount: sumValues(stats.answerCount),
+      correctCount: sumValues(stats.correctCount),
     })
-    .from(questions)
-    .innerJoin(modules, eq(modules.id, questions.moduleId))
-    .leftJoin(questionStats, eq(questionStats.questionId, questions.id))
-    .where(and(hasTrack(track), not(modules.isRetired)))
+    .from(stats)
+    .innerJoin(modules, eq(modules.id, stats.moduleId))
+    .where(not(modules.isRetired))
     .groupBy(modules.id)
     .having(({ questionCount }) => gt(questionCount, 0))
     .orderBy(modules.sortOrder);

@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { and, desc, eq, max } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Answer, AnswerSource } from '@/api/types';
@@ -47,4 +47,19 @@ export async function readSessionAnswers(
     .where(eq(answers.sessionId, sessionId))
     .orderBy(answers.answeredAt, answers.id);
   return new Map(rows.map((answer) => [answer.questionId, answer]));
+}
+
+/** Returns the latest answer to one question of a session. */
+export async function readSessionAnswer(
+  db: Database,
+  sessionId: string,
+  questionId: string,
+): Promise<Answer | undefined> {
+  const [answer] = await db
+    .select()
+    .from(answers)
+    .where(and(eq(answers.sessionId, sessionId), eq(answers.questionId, questionId)))
+    .orderBy(desc(answers.answeredAt), desc(answers.id))
+    .limit(1);
+  return answer;
 }

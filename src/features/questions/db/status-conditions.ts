@@ -4,10 +4,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { answers } from '@/db/schema/records';
 import { isScoredAnswer } from '@/db/scored-answers';
 
-/**
- * An expression on `questions`: `column` of its latest scored answer, or null. It costs one index
- * seek, whereas a join on `questionStats` aggregates every answer.
- */
+/** An expression on `questions`: `column` of its latest scored answer, or null. */
 export function selectFromLastAnswer<Column extends SQLiteColumn>(
   column: Column,
 ): SQL<GetDecoderResult<Column> | null> {

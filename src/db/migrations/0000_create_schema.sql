@@ -131,8 +131,8 @@ CREATE TABLE `answers` (
 	`local_date` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `answers_question_index` ON `answers` (`question_id`,`answered_at`,`id`,`correct`,`source`,`session_id`);--> statement-breakpoint
-CREATE INDEX `answers_session_index` ON `answers` (`session_id`,`question_id`,`answered_at`,`id`);--> statement-breakpoint
+CREATE INDEX `answers_question_index` ON `answers` (`question_id`,`answered_at`,`id`,`correct`,`source`,`session_id`,`local_date`);--> statement-breakpoint
+CREATE INDEX `answers_session_index` ON `answers` (`session_id`);--> statement-breakpoint
 CREATE INDEX `answers_date_index` ON `answers` (`local_date`);--> statement-breakpoint
 CREATE TABLE `bookmarks` (
 	`question_id` text PRIMARY KEY NOT NULL,

@@ -4,6 +4,7 @@ import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
 import { createScratchDatabase, dropDatabase } from '../../dev/database-admin.ts';
+import { DEV_ENVIRONMENT } from '../../dev/dev-environment.ts';
 import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.ts';
 import { createApp } from '../../src/app.ts';
 import { parseConfig } from '../../src/config.ts';

@@ -25,13 +25,13 @@ const DEFAULT_VARIANT: Variant = {
 };
 const SMALL_VARIANT: Variant = { ...DEFAULT_VARIANT, width: 320, height: 640, isScanned: false };
 
-/** Ends on the default variant, so that the next steps run in it. */
+/** Starts in the current theme, because a component that mounts during a theme change misses it. */
 const VARIANTS: Record<string, Variant> = {
-  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
-  'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
-  'light-320': SMALL_VARIANT,
-  'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
   'light-390': DEFAULT_VARIANT,
+  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
+  'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
+  'light-320': SMALL_VARIANT,
+  'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
 };
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
@@ -57,10 +57,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the screen in every variant, and scans each theme with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
     if (variant.isScanned)
       expect.soft(await findSeriousViolations(page), `${name}, ${variantName}`).toEqual([]);
   }
+  await applyVariant(page, DEFAULT_VARIANT);
 }

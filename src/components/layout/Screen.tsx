@@ -41,9 +41,9 @@ export function Screen({
   const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
   const isForm = layout === 'form' || layout === 'numberForm';
   const toolbarHeight = layout === 'numberForm' ? KEYBOARD_TOOLBAR_HEIGHT : 0;

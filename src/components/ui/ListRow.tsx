@@ -38,11 +38,8 @@ export function ListRow({
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const chevron = onPress && <Icon icon={ChevronRight} size={18} />;
-  const accessory = isLocked ? (
-    <Icon icon={Lock} size={18} />
-  ) : (
-    (!isLargeText && badge) || trailing || chevron
-  );
+  const inlineBadge = !isLargeText && badge;
+  const accessory = isLocked ? <Icon icon={Lock} size={18} /> : inlineBadge || trailing || chevron;
   // Between an icon and an accessory, large text would break inside words.
   const isIconHidden = isLargeText && Boolean(accessory);
 

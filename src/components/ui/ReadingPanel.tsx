@@ -29,7 +29,7 @@ export function ReadingPanel({ readings }: { readings: Reading[] }) {
           aria-label={accessibilityLabel}
           style={styles.cell}
         >
-          <Text variant="footnote" color="onMonitorMuted" maxFontSizeMultiplier={1.5}>
+          <Text variant="footnote" color="onMonitorMuted">
             {label}
           </Text>
           <Text
@@ -40,7 +40,7 @@ export function ReadingPanel({ readings }: { readings: Reading[] }) {
             {value}
           </Text>
           {unit ? (
-            <Text variant="caption" color="onMonitorMuted" maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="onMonitorMuted">
               {unit}
             </Text>
           ) : null}
@@ -55,8 +55,7 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.monitorGrid,

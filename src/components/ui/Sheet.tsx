@@ -16,7 +16,7 @@ import { SheetContent, type SheetContentProps } from './SheetContent';
 import { registerOpenSheet } from './SheetHost';
 
 /** The share of a sheet's height that is text, and so grows with the font scale. */
-const TEXT_HEIGHT_RATIO = 0.4;
+const TEXT_HEIGHT_RATIO = 0.3;
 
 interface SheetProps extends SheetContentProps {
   /** A snap point such as 360 or "60%". A text field or a `footer` needs one; other sheets fit their content. */

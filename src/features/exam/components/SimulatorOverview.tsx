@@ -39,7 +39,7 @@ export function SimulatorOverview() {
           Rehearse exam day
         </Text>
         <Text variant="footnote" color="onHeroMuted">
-          Take a full-length mock exam and see how you compare with the pass line.
+          Take a full mock exam and see how close you are.
         </Text>
       </HeroCard>
       <Section title="With full access">

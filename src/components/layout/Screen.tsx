@@ -52,6 +52,8 @@ export function Screen({
   const hasPlainFooter = Boolean(footer) && (!header || isInTabs);
   const isOverflowing = contentHeight > viewportHeight + spacing.lg;
   const scrollProps = {
+    // A hardware keyboard can then scroll content that has no control.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.column,

@@ -49,7 +49,7 @@ export function Screen({
   const toolbarHeight = layout === 'numberForm' ? KEYBOARD_TOOLBAR_HEIGHT : 0;
   const bottomInset = isInTabs ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
-  const hasPlainFooter = Boolean(footer) && (!header || isInTabs);
+  const isFooterPlain = !header || isInTabs;
   const isOverflowing = contentHeight > viewportHeight + spacing.lg;
   const scrollProps = {
     // A hardware keyboard can then scroll content that has no control.
@@ -62,7 +62,7 @@ export function Screen({
     ],
     children,
     // A plain footer shows a divider only while content continues beneath it.
-    ...(hasPlainFooter && {
+    ...(isFooterPlain && {
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),
     }),
@@ -91,8 +91,8 @@ export function Screen({
           offset={{ opened: bottomInset - toolbarHeight }}
           style={[
             styles.footerBar,
-            hasPlainFooter && styles.plainFooter,
-            hasPlainFooter && !isOverflowing && styles.hiddenDivider,
+            isFooterPlain && styles.plainFooter,
+            isFooterPlain && !isOverflowing && styles.hiddenDivider,
           ]}
         >
           <View

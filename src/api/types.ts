@@ -31,4 +31,3 @@ export type Milestone = RecordPage['milestones'][number];
 export type Note = RecordPage['notes'][number];
 export type QuestionReport = RecordPage['questionReports'][number];
 export type ScenarioAttempt = RecordPage['scenarioAttempts'][number];
-export type Streak = RecordPage['streaks'][number];

@@ -1,12 +1,16 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-/** Signals the result of an answer by touch and to a screen reader. */
+/** Signals `outcome` by touch, and reads `message` to a screen reader. */
+export function announceOutcome(
+  outcome: keyof typeof NotificationFeedbackType,
+  message: string,
+): void {
+  void notificationAsync(NotificationFeedbackType[outcome]);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function announceAnswerResult(isCorrect: boolean, correctAnswer: string): void {
-  void notificationAsync(
-    isCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
-  );
-  AccessibilityInfo.announceForAccessibility(
-    isCorrect ? 'Correct' : `Incorrect. The answer is ${correctAnswer}`,
-  );
+  if (isCorrect) announceOutcome('Success', 'Correct');
+  else announceOutcome('Error', `Incorrect. The answer is ${correctAnswer}`);
 }

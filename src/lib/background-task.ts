@@ -18,7 +18,7 @@ export interface BackgroundTask {
   /** Resolves, even on failure, after a run that started no earlier than this call. */
   runNow: () => Promise<void>;
   /** Runs after a short delay, once for a burst of calls. */
-  runSoon: () => void;
+  scheduleDebouncedRun: () => void;
   stop: () => void;
 }
 
@@ -70,7 +70,7 @@ export function createBackgroundTask(
   return {
     statusStore,
     runNow,
-    runSoon: () => scheduleRun(DEBOUNCE_MS),
+    scheduleDebouncedRun: () => scheduleRun(DEBOUNCE_MS),
     stop() {
       isStopped = true;
       clearTimeout(timer);

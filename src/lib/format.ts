@@ -23,6 +23,6 @@ const SPACE_BEFORE_UNIT_PATTERN =
   /(\d|mm|cm) (?=(?:mm|cm|Hg|H₂O|mL|L|mEq|mmol|mg|mcg|g|kg|psig|°C)\b)/g;
 
 /** Uses no-break spaces, so that a line never breaks inside a value such as "64 mm Hg". */
-export function keepUnitsUnbroken(text: string): string {
+export function insertNoBreakSpaces(text: string): string {
   return text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
 }

@@ -61,3 +61,7 @@ function mergeRanges(sortedRanges: TextRange[]): TextRange[] {
   }
   return mergedRanges;
 }
+
+export function containsTerms(searchText: string, terms: string[]): boolean {
+  return terms.every((term) => searchText.includes(term));
+}

@@ -29,7 +29,7 @@ export async function openAccount(
   }
 
   const progressTracker = await createProgressTracker({ db, entitlementStore }, () => {
-    recordSync.runSoon();
+    recordSync.scheduleDebouncedRun();
     return refreshQueries();
   });
 
@@ -68,7 +68,7 @@ export async function openAccount(
       const result = await db.transaction(write);
       onCommit?.(result);
       progressTracker.updateAfterWrite();
-      recordSync.runSoon();
+      recordSync.scheduleDebouncedRun();
       await refreshQueries();
       return result;
     },

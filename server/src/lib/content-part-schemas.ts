@@ -9,7 +9,7 @@ export const clinicalDatumSchema = z
   .strictObject({ label: textSchema, value: textSchema })
   .meta({ id: 'ClinicalDatum' });
 
-export const vitalSignsSchema = z
+const vitalSignsSchema = z
   .strictObject({
     heartRate: z.int().min(0).optional(),
     respiratoryRate: z.int().min(0).optional(),

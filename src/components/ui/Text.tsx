@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { keepUnitsUnbroken } from '@/lib/format';
+import { insertNoBreakSpaces } from '@/lib/format';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { type TextVariant, textVariants } from '@/theme/tokens';
@@ -43,7 +43,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? keepUnitsUnbroken(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }

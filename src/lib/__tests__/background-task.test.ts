@@ -27,11 +27,11 @@ it('follows a run with one more, however many calls came during it', async () =>
   expect(startTimes).toEqual([0, 100]);
 });
 
-it('runs once for a burst of runSoon calls', async () => {
+it('runs once for a burst of scheduleDebouncedRun calls', async () => {
   const { task, startTimes } = createTimedTask(() => Promise.resolve());
 
-  task.runSoon();
-  task.runSoon();
+  task.scheduleDebouncedRun();
+  task.scheduleDebouncedRun();
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(startTimes).toEqual([1500]);

@@ -1,4 +1,4 @@
-import { formatCount, formatPercent, keepUnitsUnbroken } from '../format';
+import { formatCount, formatPercent, insertNoBreakSpaces } from '../format';
 
 it.each([
   [1, '1 question'],
@@ -13,5 +13,5 @@ it('rounds a percentage down', () => {
 });
 
 it('joins a value to its unit with no-break spaces', () => {
-  expect(keepUnitsUnbroken('2 gases at 64 mm Hg')).toBe('2 gases at 64\u00a0mm\u00a0Hg');
+  expect(insertNoBreakSpaces('2 gases at 64 mm Hg')).toBe('2 gases at 64\u00a0mm\u00a0Hg');
 });

@@ -26,7 +26,7 @@ export interface ImportReport {
   conflicts: string[];
 }
 
-export class InvalidContentError extends Error {
+class InvalidContentError extends Error {
   constructor(errors: string[]) {
     super(`The content files are invalid, so nothing was imported:\n${errors.join('\n')}`);
   }

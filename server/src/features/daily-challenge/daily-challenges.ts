@@ -34,7 +34,7 @@ async function drawQuestionIds(db: Database, hasFullAccess: boolean): Promise<st
 }
 
 /** The first request for a date draws and stores its questions. Null if the bank has too few. */
-export async function getChallengeQuestionIds(
+export async function getOrCreateChallengeQuestionIds(
   db: Database,
   date: string,
   hasFullAccess: boolean,

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { defineRoute } from '../../http/route.ts';
 import { calendarDateSchema } from '../../lib/field-schemas.ts';
 import { readEntitlement } from '../entitlement/entitlements.ts';
-import { getChallengeQuestionIds } from './daily-challenges.ts';
+import { getOrCreateChallengeQuestionIds } from './daily-challenges.ts';
 
 const MS_PER_DAY = 86_400_000;
 /** Bounds the rows that requests can create. */
@@ -33,7 +33,7 @@ const getDailyChallengeRoute = defineRoute(
   },
   async ({ db, auth, query: { date } }, res) => {
     const { active: hasFullAccess } = await readEntitlement(db, auth.userId);
-    const questionIds = await getChallengeQuestionIds(db, date, hasFullAccess);
+    const questionIds = await getOrCreateChallengeQuestionIds(db, date, hasFullAccess);
     if (!questionIds)
       throw new ApiError('not_found', `The bank has too few questions for a challenge on ${date}.`);
 

@@ -12,7 +12,7 @@ function matchesUnexpiredCode(code: string) {
   return and(eq(magicLinks.codeHash, hashToken(code)), gt(magicLinks.expiresAt, sql`now()`));
 }
 
-/** Earlier codes stay valid, so that a stranger's request cannot cancel the owner's link. */
+/** Earlier codes stay valid, so that an attacker's request cannot cancel the owner's link. */
 export async function issueLinkCode(db: Database, email: string): Promise<string> {
   const code = generateToken();
   await db.insert(magicLinks).values({
@@ -39,7 +39,7 @@ async function lockOrCreateUser(tx: Database, email: string) {
   return user;
 }
 
-/** A stranger may have registered the address, so its password and sessions are revoked. */
+/** An attacker may have registered the address, so its password and sessions are revoked. */
 async function confirmEmail(tx: Database, userId: string): Promise<void> {
   await tx
     .update(users)

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 /**
- * No longer than the lifetime of a magic link: while a stranger's requests exhaust the mail limit
+ * No longer than the lifetime of a magic link: while an attacker's requests exhaust the mail limit
  * of an address, its owner holds the valid links that those requests sent.
  */
 const WINDOW_SECONDS = 15 * 60;

@@ -23,7 +23,7 @@ export async function cacheEntitlement(
   await upsertRows(db, entitlements, [entitlement]);
 }
 
-/** A check that fails leaves the cache unchanged, and so does one that a purchase overtook. */
+/** Leaves the cache unchanged if the request fails or a concurrent purchase updated it. */
 export async function refreshEntitlement(
   cache: EntitlementCache,
   billing: Pick<Billing, 'getEntitlement'>,

@@ -11,7 +11,7 @@ function serveChallenge({ query }: StubRequest): unknown {
   return { date: query.replace('date=', ''), hasFullAccess: false, questionIds: ['question-1'] };
 }
 
-async function downloadOnMarch10(handler = serveChallenge) {
+async function seedChallenges(handler = serveChallenge) {
   const db = await createTestDatabase();
   const connection = createStubConnection({ 'GET /daily': handler });
   const api = createPublicClient(connection);
@@ -21,7 +21,7 @@ async function downloadOnMarch10(handler = serveChallenge) {
 }
 
 it('stores today and the next 7 days', async () => {
-  const { db } = await downloadOnMarch10();
+  const { db } = await seedChallenges();
 
   const dates = await readStoredDates(db, false);
 
@@ -30,7 +30,7 @@ it('stores today and the next 7 days', async () => {
 });
 
 it('requests only the dates that it does not hold', async () => {
-  const { db, api, requests } = await downloadOnMarch10();
+  const { db, api, requests } = await seedChallenges();
 
   await downloadChallenges(db, api, '2027-03-11');
 
@@ -38,7 +38,7 @@ it('requests only the dates that it does not hold', async () => {
 });
 
 it('requests every date again after an upgrade', async () => {
-  const { db, api, requests } = await downloadOnMarch10();
+  const { db, api, requests } = await seedChallenges();
   await applyContentUpdate(db, buildContentUpdate({ hasFullAccess: true }));
 
   await downloadChallenges(db, api, '2027-03-10');
@@ -47,7 +47,7 @@ it('requests every date again after an upgrade', async () => {
 });
 
 it('deletes the challenges before yesterday', async () => {
-  const { db, api } = await downloadOnMarch10();
+  const { db, api } = await seedChallenges();
 
   await downloadChallenges(db, api, '2027-03-13');
 
@@ -55,7 +55,7 @@ it('deletes the challenges before yesterday', async () => {
 });
 
 it('succeeds when the server has no challenge', async () => {
-  const { db } = await downloadOnMarch10(() => new ErrorResponse(404, 'not_found'));
+  const { db } = await seedChallenges(() => new ErrorResponse(404, 'not_found'));
 
   expect(await readStoredDates(db, false)).toEqual([]);
 });

@@ -19,6 +19,9 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
 
   const { question, answer } = item;
   const hasChanged = answer !== undefined && hasQuestionChanged(question, answer);
+  const savedIndex = hasChanged ? undefined : answer?.chosenIndex;
+  // A choice shows while it is being saved. If saving fails, it reverts with a message.
+  const selectedIndex = choice.isPending ? choice.variables.chosenIndex : savedIndex;
   const crossedOutIndexes = getCrossedOutIndexes(exam, question);
 
   function chooseOption(chosenIndex: number) {
@@ -55,7 +58,7 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
       <QuestionStem question={question} />
       <RadioGroup label="Options">
         {question.options.map((text, index) => {
-          const isChosen = !hasChanged && index === answer?.chosenIndex;
+          const isChosen = index === selectedIndex;
           return (
             <OptionCard
               key={index}

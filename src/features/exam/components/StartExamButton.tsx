@@ -38,7 +38,7 @@ export function StartExamButton({ options, matchCount }: StartExamButtonProps) {
     createExam({ ...options, abandonedExamId }, { onSuccess: openExam });
   }
 
-  function acceptLength() {
+  function requestExamStart() {
     if (examInProgress) setOpenSheet('inProgress');
     else startNewExam();
   }
@@ -57,13 +57,13 @@ export function StartExamButton({ options, matchCount }: StartExamButtonProps) {
       <Button
         label={`Start ${options.length}-question exam`}
         isDisabled={matchCount === 0}
-        onPress={matchCount < options.length ? () => setOpenSheet('shortPool') : acceptLength}
+        onPress={matchCount < options.length ? () => setOpenSheet('shortPool') : requestExamStart}
       />
       {openSheet === 'shortPool' && (
         <ConfirmationSheet
           title={`Only ${formatCount(matchCount, 'question matches', 'questions match')}`}
           message={`Take a shorter exam${shortExamTiming}, or widen your filters to get all ${options.length}.`}
-          action={{ label: `Start with ${matchCount}`, onPress: acceptLength }}
+          action={{ label: `Start with ${matchCount}`, onPress: requestExamStart }}
           cancelLabel="Change filters"
           onClose={closeSheet}
         />

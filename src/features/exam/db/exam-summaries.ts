@@ -31,7 +31,7 @@ export function readExamSummaries(db: Database, condition?: SQL) {
 
 export type ExamSummary = Awaited<ReturnType<typeof readExamSummaries>>[number];
 
-/** There are two only until the device that started the lesser one reconciles. The kept one is first. */
+/** Two exams can be in progress until reconciliation. The one with higher precedence is first. */
 export async function readExamsInProgress(db: Database): Promise<ExamSummary[]> {
   const exams = await readExamSummaries(db, eq(examSessions.status, 'inProgress'));
   return exams.sort(compareByPrecedence);

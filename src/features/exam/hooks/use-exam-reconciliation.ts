@@ -29,7 +29,7 @@ export function useExamReconciliation(): void {
     });
     // The first sync can end before this effect subscribes, so its result cannot be observed.
     const { isRunning, error } = recordSync.statusStore.getState();
-    if (!isRunning && !error) recordSync.runSoon();
+    if (!isRunning && !error) recordSync.scheduleDebouncedRun();
     return unsubscribe;
   }, [recordSync, runReconciliation]);
 }

@@ -1,3 +1,5 @@
+import { roundSignificant } from '@/lib/decimals';
+
 const MAX_OPERAND_LENGTH = 10;
 const SIGNIFICANT_DIGIT_COUNT = 10;
 const OPERATORS = ['+', '−', '×', '÷'] as const;
@@ -78,7 +80,7 @@ export function applyKey(state: CalculatorState, key: CalculatorKey): Calculator
 }
 
 function formatNumber(value: number): string {
-  return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  return String(roundSignificant(value, SIGNIFICANT_DIGIT_COUNT));
 }
 
 /** An operand longer than can be typed is an earlier result, which is kept at full precision. */

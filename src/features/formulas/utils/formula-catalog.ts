@@ -1,4 +1,4 @@
-import { normalizeSearchText, splitSearchTerms } from '@/lib/search-text';
+import { containsTerms, normalizeSearchText, splitSearchTerms } from '@/lib/search-text';
 
 import { ASSESSMENT_FORMULAS } from './catalog/assessment-formulas';
 import { CIRCULATION_FORMULAS } from './catalog/circulation-formulas';
@@ -46,9 +46,8 @@ export function searchFormulas(query: string): FormulaGroup[] {
 
   return FORMULA_GROUPS.map((group) => ({
     ...group,
-    formulas: group.formulas.filter((formula) => {
-      const searchText = buildSearchText(formula, group.title);
-      return terms.every((term) => searchText.includes(term));
-    }),
+    formulas: group.formulas.filter((formula) =>
+      containsTerms(buildSearchText(formula, group.title), terms),
+    ),
   })).filter(({ formulas }) => formulas.length > 0);
 }

@@ -61,7 +61,7 @@ export function defineFormula<Name extends NumberInputName, Choice extends Choic
   return definition;
 }
 
-export function requireAbove<Name extends NumberInputName>(
+export function createGreaterThanConstraint<Name extends NumberInputName>(
   inputName: Name,
   otherInputName: Name,
 ): Constraint<Record<Name, number>> {

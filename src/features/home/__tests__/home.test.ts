@@ -33,6 +33,7 @@ describe('the countdown', () => {
   it('is hidden after the exam date', async () => {
     await renderApp({ profile: { examDate: '2027-03-09' } });
 
+    expect(screen.getByRole('button', { name: 'Quick 10' })).toBeOnTheScreen();
     expect(screen.queryByText(/Exam on|Exam day|to go$/)).toBeNull();
   });
 

@@ -133,8 +133,14 @@ describe('card', () => {
     expect(screen.getByRole('heading', { name: 'Worked example' })).toBeOnTheScreen();
   });
 
-  it('joins wrapped lines and makes no typographic replacements', async () => {
-    await renderCardBody('Choose (c)\nfirst.');
+  it('joins wrapped lines', async () => {
+    await renderCardBody('Check the\ncuff.');
+
+    expect(screen.getByText('Check the cuff.')).toBeOnTheScreen();
+  });
+
+  it('makes no typographic replacements', async () => {
+    await renderCardBody('Choose (c) first.');
 
     expect(screen.getByText('Choose (c) first.')).toBeOnTheScreen();
   });

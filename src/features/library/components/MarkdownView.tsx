@@ -5,7 +5,7 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { Text } from '@/components/ui/Text';
-import { keepUnitsUnbroken } from '@/lib/format';
+import { insertNoBreakSpaces } from '@/lib/format';
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing, textVariants } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ function extractRows(table: ASTNode): string[][] {
 }
 
 const RULES: RenderRules = {
-  text: (node) => keepUnitsUnbroken(node.content),
+  text: (node) => insertNoBreakSpaces(node.content),
   softbreak: () => ' ',
   textgroup: (node, children, [parent]) =>
     parent?.type.startsWith('heading') ? (

@@ -1,5 +1,5 @@
 import type { referenceCards } from '@/db/schema/content';
-import { normalizeSearchText, splitSearchTerms } from '@/lib/search-text';
+import { containsTerms, normalizeSearchText, splitSearchTerms } from '@/lib/search-text';
 
 export function buildCardListing(card: typeof referenceCards.$inferSelect) {
   const { id, title, category, summary, body } = card;
@@ -8,10 +8,6 @@ export function buildCardListing(card: typeof referenceCards.$inferSelect) {
 }
 
 export type CardListing = ReturnType<typeof buildCardListing>;
-
-function containsTerms(searchText: string, terms: string[]): boolean {
-  return terms.every((term) => searchText.includes(term));
-}
 
 function rankMatch({ title, summary }: CardListing, terms: string[]): number {
   if (containsTerms(normalizeSearchText(title), terms)) return 0;

@@ -1,5 +1,5 @@
 import { sumBy } from '@/lib/arrays';
-import { keepUnitsUnbroken } from '@/lib/format';
+import { insertNoBreakSpaces } from '@/lib/format';
 
 export const COLUMN_GAP = 10;
 
@@ -24,7 +24,7 @@ function estimateTextWidth(text: string): number {
 
 /** Returns a column's narrowest readable width, which splits no word, and its unwrapped width. */
 function measureColumn(cells: string[]) {
-  const words = cells.flatMap((cell) => keepUnitsUnbroken(cell).split(' '));
+  const words = cells.flatMap((cell) => insertNoBreakSpaces(cell).split(' '));
   const maxWidth = Math.max(1, ...cells.map(estimateTextWidth));
   const minWidth = Math.max(maxWidth / MAX_LINES_PER_CELL, ...words.map(estimateTextWidth));
   return { minWidth, maxWidth };

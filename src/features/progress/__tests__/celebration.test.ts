@@ -20,7 +20,7 @@ async function answerQuestion() {
 }
 
 /** Adds one new question to `answers`, with a daily goal of 5. */
-async function answerAfter(answers: Answer[]) {
+async function answerQuestionWithHistory(answers: Answer[]) {
   const app = await renderApp({
     profile: { dailyGoal: 5 },
     content: { questions: buildQuestions(8) },
@@ -32,25 +32,25 @@ async function answerAfter(answers: Answer[]) {
 }
 
 it('celebrates the answer that earns a milestone', async () => {
-  await answerAfter(buildAnswerBatch(99, 0));
+  await answerQuestionWithHistory(buildAnswerBatch(99, 0));
 
   expect(queryCelebration('Milestone earned: 100 answers. Dismiss')).toBeOnTheScreen();
 });
 
 it('celebrates the answer that meets the daily goal', async () => {
-  await answerAfter(FOUR_ANSWERS_TODAY);
+  await answerQuestionWithHistory(FOUR_ANSWERS_TODAY);
 
   expect(queryCelebration('Daily goal met: 5 questions done. Dismiss')).toBeOnTheScreen();
 });
 
 it('merges simultaneous milestones into one celebration', async () => {
-  await answerAfter(buildAnswerBatch(99, 79));
+  await answerQuestionWithHistory(buildAnswerBatch(99, 79));
 
   expect(queryCelebration('Milestones earned: 100 answers and 1 more. Dismiss')).toBeOnTheScreen();
 });
 
 it('ends without a tap', async () => {
-  await answerAfter(FOUR_ANSWERS_TODAY);
+  await answerQuestionWithHistory(FOUR_ANSWERS_TODAY);
 
   await advanceTime(3500);
 
@@ -58,7 +58,7 @@ it('ends without a tap', async () => {
 });
 
 it('does not celebrate the goal again for a further answer', async () => {
-  await answerAfter(FOUR_ANSWERS_TODAY);
+  await answerQuestionWithHistory(FOUR_ANSWERS_TODAY);
   await pressButton(/Dismiss$/);
 
   await pressButton('Next question');
@@ -68,7 +68,7 @@ it('does not celebrate the goal again for a further answer', async () => {
 });
 
 it('does not celebrate the goal again after a restart', async () => {
-  const { relaunchApp } = await answerAfter(FOUR_ANSWERS_TODAY);
+  const { relaunchApp } = await answerQuestionWithHistory(FOUR_ANSWERS_TODAY);
 
   await relaunchApp();
   await pressButton('Quick 10');

@@ -24,10 +24,15 @@ it('shows the current and the longest streak', async () => {
   expect(screen.getByText('Longest streak: 7 days')).toBeOnTheScreen();
 });
 
-it('dates an earned milestone and measures the others', async () => {
+it('dates an earned milestone', async () => {
   await renderApp({ url: '/milestones', records: RECORDS });
 
   expect(screen.getByText('February 7, 2027')).toBeOnTheScreen();
+});
+
+it('shows progress toward the other milestones', async () => {
+  await renderApp({ url: '/milestones', records: RECORDS });
+
   expect(screen.getByText('9 of 100')).toBeOnTheScreen();
   expect(screen.getByText('2 of 30 days in a row')).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { announceOutcome } from '@/lib/answer-feedback';
 import { defineStyles } from '@/theme/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/tokens';
 
@@ -32,8 +32,7 @@ export function CelebrationBanner({ celebration, onDismiss }: CelebrationBannerP
   const announcement = `${title}: ${detail}`;
 
   useEffect(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(announcement);
+    announceOutcome('Success', announcement);
     const timer = setTimeout(onDismiss, DURATION_MS);
     return () => clearTimeout(timer);
   }, [announcement, onDismiss]);

@@ -65,7 +65,7 @@ export async function createProgressTracker(
   return {
     updateAfterWrite(): void {
       hasUnprocessedWrite = true;
-      task.runSoon();
+      task.scheduleDebouncedRun();
     },
     updateAfterSync: task.runNow,
     stop: task.stop,

@@ -1,3 +1,5 @@
+import { gte } from 'drizzle-orm';
+
 import type { Database } from '@/db/connection';
 import { answers, streaks } from '@/db/schema/records';
 import { saveRecord } from '@/db/synced-records';
@@ -6,10 +8,11 @@ import { getLocalDate, getNextTimestamp } from '@/lib/dates';
 import { calculateStreak } from '../utils/streak';
 
 /** Returns each date that has an answer, scored or not, in ascending order. */
-export async function readActiveDates(db: Database): Promise<string[]> {
+export async function readActiveDates(db: Database, startDate?: string): Promise<string[]> {
   const rows = await db
     .selectDistinct({ date: answers.localDate })
     .from(answers)
+    .where(startDate ? gte(answers.localDate, startDate) : undefined)
     .orderBy(answers.localDate);
   return rows.map(({ date }) => date);
 }

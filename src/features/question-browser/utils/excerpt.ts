@@ -1,4 +1,4 @@
-import { keepUnitsUnbroken } from '@/lib/format';
+import { insertNoBreakSpaces } from '@/lib/format';
 import { findMatchRanges, normalizeSearchText } from '@/lib/search-text';
 
 interface ExcerptSegment {
@@ -32,7 +32,7 @@ export function buildExcerpt(
   terms: string[],
   contextLength: number,
 ): ExcerptSegment[] {
-  const excerpt = trimToMatch(keepUnitsUnbroken(text.replace(/\s+/g, ' ')), terms, contextLength);
+  const excerpt = trimToMatch(insertNoBreakSpaces(text.replace(/\s+/g, ' ')), terms, contextLength);
   const segments: ExcerptSegment[] = [];
   let offset = 0;
 

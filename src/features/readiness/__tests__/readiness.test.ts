@@ -100,22 +100,22 @@ describe('comparison with the pass line', () => {
 });
 
 describe('recommended session', () => {
-  function recommendWith(...groups: QuestionGroup[][]) {
+  function getRecommendation(...groups: QuestionGroup[][]) {
     return recommendSession(calculateReadiness(groups.flat(), 'usCombined'));
   }
 
   it('is the section that is furthest from an estimate', () => {
-    const recommendation = recommendWith(buildAttempts({ II: 3, DCJ: 1 }));
+    const recommendation = getRecommendation(buildAttempts({ II: 3, DCJ: 1 }));
 
     expect(recommendation?.filters).toEqual({ blueprints: ['DCJ'] });
   });
 
   it('holds only the unseen questions when few are left', () => {
-    expect(recommendWith(buildGroups('I', { correct: 27, unseen: 3 }))?.count).toBe(3);
+    expect(getRecommendation(buildGroups('I', { correct: 27, unseen: 3 }))?.count).toBe(3);
   });
 
   it('prefers a large weak module to a small weaker one', () => {
-    const recommendation = recommendWith(
+    const recommendation = getRecommendation(
       buildAttempts(),
       buildGroups('III', { moduleId: 'small', correct: 1, incorrect: 4, unseen: 0 }),
       buildGroups('III', { moduleId: 'large', correct: 5, incorrect: 5, unseen: 90 }),
@@ -130,7 +130,7 @@ describe('recommended session', () => {
   it('is never a locked module', () => {
     const lockedGroups = buildGroups('III', { moduleId: 'locked', incorrect: 9, isOpen: false });
 
-    expect(recommendWith(buildAttempts(), lockedGroups)?.moduleId).toBe('oxygen');
+    expect(getRecommendation(buildAttempts(), lockedGroups)?.moduleId).toBe('oxygen');
   });
 });
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useProfile } from '@/features/profile/hooks/use-profile';
+import { readActiveDates } from '@/features/progress/db/streaks';
 import { addDays } from '@/lib/dates';
 import { useToday } from '@/lib/use-clock';
 import { useForegroundEffect } from '@/lib/use-foreground-effect';
@@ -10,7 +11,6 @@ import { useRuntime } from '@/store/runtime-context';
 import { showToast } from '@/store/toast-store';
 
 import { useNotificationPermission } from './use-notification-permission';
-import { readActiveDatesSince } from '../db/active-dates';
 import { buildReminderSchedule } from '../utils/reminder-schedule';
 
 /** Keeps the system's pending notifications consistent with the profile and the answers. */
@@ -22,7 +22,7 @@ export function useReminderSchedule(): void {
   const { permission } = useNotificationPermission();
   const yesterday = addDays(useToday(), -1);
   const { data: activeDates } = useLocalQuery(['activeDatesSince', yesterday], (db) =>
-    readActiveDatesSince(db, yesterday),
+    readActiveDates(db, yesterday),
   );
 
   function updateSchedule(): void {

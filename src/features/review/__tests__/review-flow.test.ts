@@ -7,7 +7,7 @@ import { pressButton, pressControl, renderApp } from '@test/render-app';
 const url = '/review';
 const LATER_TIMESTAMP = '2027-03-02T15:00:00.000Z';
 
-function renderWithMissed(questions: ReturnType<typeof buildQuestions>) {
+function renderMissedQuestions(questions: ReturnType<typeof buildQuestions>) {
   const answers = questions.map(({ id }) => buildAnswer({ questionId: id, correct: false }));
   return renderApp({ url, content: { questions }, records: { answers } });
 }
@@ -25,7 +25,7 @@ it('lists the latest miss first', async () => {
 });
 
 it('removes a missed question that a session answers correctly', async () => {
-  await renderWithMissed([buildQuestion()]);
+  await renderMissedQuestions([buildQuestion()]);
 
   await pressButton('Practice 1 question');
   await pressButton('B. 2 L/min');
@@ -59,7 +59,7 @@ it('builds a session from the bookmarks', async () => {
 });
 
 it('limits a session to 20 questions', async () => {
-  await renderWithMissed(buildQuestions(21));
+  await renderMissedQuestions(buildQuestions(21));
 
   await pressButton('Practice 20 questions');
 
@@ -67,7 +67,7 @@ it('limits a session to 20 questions', async () => {
 });
 
 it('lists a question that a lapsed plan has locked, and leaves it out of the session', async () => {
-  await renderWithMissed([buildQuestion(), buildQuestion({ id: 'paid', isFree: false })]);
+  await renderMissedQuestions([buildQuestion(), buildQuestion({ id: 'paid', isFree: false })]);
 
   expect(screen.getByLabelText(/, locked, /)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Practice 1 question' })).toBeOnTheScreen();

@@ -1,7 +1,6 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceOutcome } from '@/lib/answer-feedback';
 import { useExclusiveMutate } from '@/lib/use-exclusive-mutate';
 import { useLocalMutation } from '@/store/local-data-hooks';
 
@@ -12,10 +11,7 @@ import { resolveDecisions, type ScenarioOption } from '../utils/decisions';
 import { describePoints } from '../utils/scores';
 
 function announceFeedback({ points, feedback }: ScenarioOption): void {
-  void notificationAsync(
-    points > 0 ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
-  );
-  AccessibilityInfo.announceForAccessibility(`${describePoints(points)}. ${feedback}`);
+  announceOutcome(points > 0 ? 'Success' : 'Warning', `${describePoints(points)}. ${feedback}`);
 }
 
 export function ScenarioPlayer({ latestScenario }: { latestScenario: Scenario }) {

@@ -20,6 +20,7 @@ it('states the origin and the limits of the content', async () => {
 it('hides the legal section when no link is configured', async () => {
   await renderApp({ url: '/about' });
 
+  expect(screen.getByText('For study only')).toBeOnTheScreen();
   expect(screen.queryByText('Legal')).toBeNull();
 });
 

@@ -33,6 +33,7 @@ describe('a paid account', () => {
   beforeEach(() => renderApp({ url: '/tools', isPaid: true }));
 
   it('sees no lock', () => {
+    expect(screen.getByRole('button', { name: /^Calculator/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /, locked$/ })).toBeNull();
   });
 

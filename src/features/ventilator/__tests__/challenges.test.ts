@@ -1,5 +1,5 @@
 import { type Challenge, CHALLENGES } from '../utils/challenges';
-import { judgeChallenge } from '../utils/judge-challenge';
+import { evaluateChallenge } from '../utils/evaluate-challenge';
 import { solveBreath } from '../utils/lung-model';
 import {
   type ControlName,
@@ -40,7 +40,7 @@ function findSolutions({ controls, goals, initialSettings }: Challenge): LabSett
     settings: LabSettings,
     [name, ...otherNames]: ControlName[],
   ): LabSettings[] {
-    if (!name) return judgeChallenge(goals, settings).isSolved ? [settings] : [];
+    if (!name) return evaluateChallenge(goals, settings).isSolved ? [settings] : [];
     return listControlValues(name).flatMap((value) =>
       searchControls({ ...settings, [name]: value }, otherNames),
     );
@@ -56,7 +56,7 @@ describe.each(CHALLENGES)('$id', (challenge) => {
   const solutions = findSolutions(challenge);
 
   it('starts unsolved', () => {
-    expect(judgeChallenge(challenge.goals, challenge.initialSettings).isSolved).toBe(false);
+    expect(evaluateChallenge(challenge.goals, challenge.initialSettings).isSolved).toBe(false);
   });
 
   it('accepts its solution, which its own sliders can reach', () => {
@@ -77,12 +77,12 @@ describe.each(CHALLENGES)('$id', (challenge) => {
   });
 });
 
-describe('judgeChallenge', () => {
+describe('evaluateChallenge', () => {
   it('judges the value that the monitor shows', () => {
     // The unrounded peak is 20.3 cm H₂O.
     const settings = { ...DEFAULT_SETTINGS, tidalVolume: 470, rate: 6 };
 
-    const { results } = judgeChallenge(
+    const { results } = evaluateChallenge(
       [{ label: 'Peak', reading: 'peakPressure', max: 20 }],
       settings,
     );
@@ -91,7 +91,7 @@ describe('judgeChallenge', () => {
   });
 
   it('omits a safety limit whose reading an unmet goal reports', () => {
-    const { unmetResults } = judgeChallenge(
+    const { unmetResults } = evaluateChallenge(
       [{ label: 'Auto-PEEP under 2', reading: 'autoPeep', max: 1.9 }],
       { ...DEFAULT_SETTINGS, resistance: 50, rate: 25 },
     );
@@ -100,7 +100,7 @@ describe('judgeChallenge', () => {
   });
 
   it('enforces a safety limit on the side that a goal leaves unbounded', () => {
-    const { unmetResults } = judgeChallenge(
+    const { unmetResults } = evaluateChallenge(
       [{ label: 'Volume 500 mL or more', reading: 'tidalVolume', min: 500 }],
       { ...DEFAULT_SETTINGS, tidalVolume: 700 },
     );
@@ -115,7 +115,7 @@ describe('judgeChallenge', () => {
     [{ rate: 35 }, 'Limit: no inverse I:E', '1.2:1'],
     [{ pauseTime: 1 }, 'Limit: inspiration 0.5–1.5 s', '1.64 s'],
   ])('names the safety limit that %j breaks', (overrides, label, valueText) => {
-    const { unmetResults } = judgeChallenge([], { ...DEFAULT_SETTINGS, ...overrides });
+    const { unmetResults } = evaluateChallenge([], { ...DEFAULT_SETTINGS, ...overrides });
 
     expect(unmetResults).toMatchObject([{ label, valueText }]);
   });

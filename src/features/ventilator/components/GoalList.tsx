@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
-import type { GoalResult } from '../utils/judge-challenge';
+import type { GoalResult } from '../utils/evaluate-challenge';
 
 export function GoalList({ results }: { results: GoalResult[] }) {
   const isCompact = useIsCompact();

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 
 import { GoalList } from './GoalList';
-import type { GoalResult } from '../utils/judge-challenge';
+import type { GoalResult } from '../utils/evaluate-challenge';
 
 interface SolvedSheetProps {
   explanation: string;

@@ -1,12 +1,11 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Section } from '@/components/layout/Section';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { announceOutcome } from '@/lib/answer-feedback';
 import { useLocalMutation } from '@/store/local-data-hooks';
 
 import { GoalList } from '../components/GoalList';
@@ -17,7 +16,7 @@ import { saveSolvedChallenge } from '../db/solved-challenges';
 import { useLabSettings } from '../hooks/use-lab-settings';
 import { type Challenge, CHALLENGES } from '../utils/challenges';
 import { describeFixedSettings } from '../utils/describe-breath';
-import { BODY_WEIGHT_KG, judgeChallenge } from '../utils/judge-challenge';
+import { BODY_WEIGHT_KG, evaluateChallenge } from '../utils/evaluate-challenge';
 import { MODE_LABELS } from '../utils/settings';
 
 export function ChallengeScreen() {
@@ -34,15 +33,12 @@ function ChallengePlayer({ challenge }: { challenge: Challenge }) {
   const [isVerdictOpen, setIsVerdictOpen] = useState(false);
 
   const index = CHALLENGES.indexOf(challenge);
-  const { results, unmetResults, isSolved } = judgeChallenge(challenge.goals, settings);
+  const { results, unmetResults, isSolved } = evaluateChallenge(challenge.goals, settings);
   const closeVerdict = () => setIsVerdictOpen(false);
 
   function checkSettings() {
     if (isSolved) saveSolved(challenge.id);
-    void notificationAsync(
-      isSolved ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
-    );
-    AccessibilityInfo.announceForAccessibility(isSolved ? 'Solved' : 'Not there yet');
+    announceOutcome(isSolved ? 'Success' : 'Warning', isSolved ? 'Solved' : 'Not there yet');
     setIsVerdictOpen(true);
   }
 

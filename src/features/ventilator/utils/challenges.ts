@@ -1,4 +1,4 @@
-import { BODY_WEIGHT_KG, type Goal } from './judge-challenge';
+import { BODY_WEIGHT_KG, type Goal } from './evaluate-challenge';
 import { type ControlName, DEFAULT_SETTINGS, type LabSettings, LUNG_PRESETS } from './settings';
 
 export interface Challenge {

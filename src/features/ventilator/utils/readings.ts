@@ -1,15 +1,17 @@
+import { roundDecimal } from '@/lib/decimals';
+
 import type { Breath } from './lung-model';
 
 export const READINGS = {
-  peakPressure: { label: 'Peak', unit: 'cm H₂O', decimalCount: 0 },
-  plateauPressure: { label: 'Plateau', unit: 'cm H₂O', decimalCount: 0 },
-  drivingPressure: { label: 'Driving', unit: 'cm H₂O', decimalCount: 0 },
-  meanPressure: { label: 'Mean', unit: 'cm H₂O', decimalCount: 0 },
-  autoPeep: { label: 'Auto-PEEP', unit: 'cm H₂O', decimalCount: 1 },
-  tidalVolume: { label: 'Tidal vol.', unit: 'mL', decimalCount: 0 },
-  minuteVentilation: { label: 'Minute vol.', unit: 'L/min', decimalCount: 1 },
-  expiratoryRatio: { label: 'I:E', unit: '', decimalCount: 1 },
-  inspiratoryTime: { label: 'Inspiratory time', unit: 's', decimalCount: 2 },
+  peakPressure: { label: 'Peak', unit: 'cm H₂O', decimalPlaces: 0 },
+  plateauPressure: { label: 'Plateau', unit: 'cm H₂O', decimalPlaces: 0 },
+  drivingPressure: { label: 'Driving', unit: 'cm H₂O', decimalPlaces: 0 },
+  meanPressure: { label: 'Mean', unit: 'cm H₂O', decimalPlaces: 0 },
+  autoPeep: { label: 'Auto-PEEP', unit: 'cm H₂O', decimalPlaces: 1 },
+  tidalVolume: { label: 'Tidal vol.', unit: 'mL', decimalPlaces: 0 },
+  minuteVentilation: { label: 'Minute vol.', unit: 'L/min', decimalPlaces: 1 },
+  expiratoryRatio: { label: 'I:E', unit: '', decimalPlaces: 1 },
+  inspiratoryTime: { label: 'Inspiratory time', unit: 's', decimalPlaces: 2 },
 };
 
 export type ReadingName = keyof typeof READINGS;
@@ -24,12 +26,9 @@ const HIGH_LIMITS: Partial<Record<ReadingName, number>> = {
   autoPeep: MAX_AUTO_PEEP,
 };
 
-/** Keeps floating-point error from rounding an exact half, such as 6.75 L/min, either way. */
-const ROUNDING_EPSILON = 1e-9;
-
 /** Limits and goals use this value, so that a verdict always agrees with the monitor. */
 export function roundReading(breath: Breath, name: ReadingName): number {
-  return Number((breath[name] + ROUNDING_EPSILON).toFixed(READINGS[name].decimalCount));
+  return roundDecimal(breath[name], READINGS[name].decimalPlaces);
 }
 
 export function isReadingHigh(breath: Breath, name: ReadingName): boolean {
@@ -38,7 +37,7 @@ export function isReadingHigh(breath: Breath, name: ReadingName): boolean {
 
 export function formatReading(breath: Breath, name: ReadingName): string {
   const value = roundReading(breath, name);
-  const text = value.toFixed(READINGS[name].decimalCount);
+  const text = value.toFixed(READINGS[name].decimalPlaces);
   if (name !== 'expiratoryRatio') return text;
   return value >= 1 ? `1:${text}` : `${(1 / breath.expiratoryRatio).toFixed(1)}:1`;
 }

@@ -6,7 +6,12 @@ import {
   calculatePulmonaryVascularResistance,
   calculateSystemicVascularResistance,
 } from '../circulation';
-import { defineFormula, formatMath, requireAbove, type WorkingStep } from '../formula';
+import {
+  defineFormula,
+  formatMath,
+  createGreaterThanConstraint,
+  type WorkingStep,
+} from '../formula';
 
 function listResistanceSteps(
   inletMmHg: number,
@@ -32,7 +37,7 @@ export const CIRCULATION_FORMULAS = [
     normalRange: '70–100 mm Hg',
     note: 'Diastole counts twice because it lasts about twice as long at a resting heart rate.',
     inputNames: ['systolicPressureMmHg', 'diastolicPressureMmHg'],
-    constraints: [requireAbove('systolicPressureMmHg', 'diastolicPressureMmHg')],
+    constraints: [createGreaterThanConstraint('systolicPressureMmHg', 'diastolicPressureMmHg')],
     calculateResult: calculateMeanArterialPressure,
     listSteps: ({ systolicPressureMmHg: systolic, diastolicPressureMmHg: diastolic }) => [
       ['Weighted sum', formatMath`${systolic} + 2 × ${diastolic} = ${systolic + 2 * diastolic}`],
@@ -54,7 +59,9 @@ export const CIRCULATION_FORMULAS = [
     normalRange: 'About 900–1,400 dyn·s/cm⁵',
     note: 'It falls in septic shock, and rises in cardiogenic and hypovolemic shock. Divide by 80 for Wood units.',
     inputNames: ['meanArterialPressureMmHg', 'centralVenousPressureMmHg', 'cardiacOutputLPerMin'],
-    constraints: [requireAbove('meanArterialPressureMmHg', 'centralVenousPressureMmHg')],
+    constraints: [
+      createGreaterThanConstraint('meanArterialPressureMmHg', 'centralVenousPressureMmHg'),
+    ],
     calculateResult: calculateSystemicVascularResistance,
     listSteps: (values) =>
       listResistanceSteps(
@@ -78,7 +85,9 @@ export const CIRCULATION_FORMULAS = [
     normalRange: 'Up to 160 dyn·s/cm⁵',
     note: 'Many textbooks accept up to 250. Divide by 80 for Wood units.',
     inputNames: ['meanPulmonaryArteryPressureMmHg', 'wedgePressureMmHg', 'cardiacOutputLPerMin'],
-    constraints: [requireAbove('meanPulmonaryArteryPressureMmHg', 'wedgePressureMmHg')],
+    constraints: [
+      createGreaterThanConstraint('meanPulmonaryArteryPressureMmHg', 'wedgePressureMmHg'),
+    ],
     calculateResult: calculatePulmonaryVascularResistance,
     listSteps: (values) =>
       listResistanceSteps(
@@ -109,7 +118,9 @@ export const CIRCULATION_FORMULAS = [
       'venousOxygenContentMlPerDl',
       'oxygenConsumptionMlPerMin',
     ],
-    constraints: [requireAbove('arterialOxygenContentMlPerDl', 'venousOxygenContentMlPerDl')],
+    constraints: [
+      createGreaterThanConstraint('arterialOxygenContentMlPerDl', 'venousOxygenContentMlPerDl'),
+    ],
     calculateResult: calculateFickCardiacOutput,
     listSteps: ({
       oxygenConsumptionMlPerMin: consumption,

@@ -1,7 +1,7 @@
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, requireAbove } from '../formula';
+import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
 import {
   calculateAirwayResistance,
   calculateDynamicCompliance,
@@ -21,7 +21,7 @@ export const MECHANICS_FORMULAS = [
     normalRange: 'About 50–100 mL/cm H₂O',
     note: 'Use total PEEP, measured with an expiratory hold. Ignoring auto-PEEP makes the lungs seem stiffer than they are.',
     inputNames: ['plateauPressureCmH2O', 'peepCmH2O', 'tidalVolumeMl'],
-    constraints: [requireAbove('plateauPressureCmH2O', 'peepCmH2O')],
+    constraints: [createGreaterThanConstraint('plateauPressureCmH2O', 'peepCmH2O')],
     calculateResult: calculateStaticCompliance,
     listSteps: ({ tidalVolumeMl, plateauPressureCmH2O: plateau, peepCmH2O: peep }) => [
       ['Driving pressure', formatMath`${plateau} − ${peep} = ${plateau - peep} cm H₂O`],
@@ -46,7 +46,7 @@ export const MECHANICS_FORMULAS = [
     normalRange: 'About 30–70 mL/cm H₂O, and below the static value',
     note: 'It falls with either narrow airways or stiff lungs. Compare it with static compliance to tell which.',
     inputNames: ['peakPressureCmH2O', 'peepCmH2O', 'tidalVolumeMl'],
-    constraints: [requireAbove('peakPressureCmH2O', 'peepCmH2O')],
+    constraints: [createGreaterThanConstraint('peakPressureCmH2O', 'peepCmH2O')],
     calculateResult: calculateDynamicCompliance,
     listSteps: ({ tidalVolumeMl, peakPressureCmH2O: peak, peepCmH2O: peep }) => [
       ['Pressure above PEEP', formatMath`${peak} − ${peep} = ${peak - peep} cm H₂O`],
@@ -71,7 +71,7 @@ export const MECHANICS_FORMULAS = [
     normalRange: 'About 5–10 cm H₂O/L/s with a tube in place',
     note: 'Measure it with constant flow. Secretions, bronchospasm and a kinked tube all raise it.',
     inputNames: ['peakPressureCmH2O', 'plateauPressureCmH2O', 'flowLPerMin'],
-    constraints: [requireAbove('peakPressureCmH2O', 'plateauPressureCmH2O')],
+    constraints: [createGreaterThanConstraint('peakPressureCmH2O', 'plateauPressureCmH2O')],
     calculateResult: calculateAirwayResistance,
     listSteps: ({ peakPressureCmH2O: peak, plateauPressureCmH2O: plateau, flowLPerMin }) => [
       ['Transairway pressure', formatMath`${peak} − ${plateau} = ${peak - plateau} cm H₂O`],

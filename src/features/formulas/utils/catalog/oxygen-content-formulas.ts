@@ -1,6 +1,6 @@
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, requireAbove } from '../formula';
+import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
 import {
   calculateArterialOxygenContent,
   calculateShuntFraction,
@@ -58,8 +58,8 @@ export const OXYGEN_CONTENT_FORMULAS = [
       'venousOxygenContentMlPerDl',
     ],
     constraints: [
-      requireAbove('capillaryOxygenContentMlPerDl', 'arterialOxygenContentMlPerDl'),
-      requireAbove('arterialOxygenContentMlPerDl', 'venousOxygenContentMlPerDl'),
+      createGreaterThanConstraint('capillaryOxygenContentMlPerDl', 'arterialOxygenContentMlPerDl'),
+      createGreaterThanConstraint('arterialOxygenContentMlPerDl', 'venousOxygenContentMlPerDl'),
     ],
     calculateResult: calculateShuntFraction,
     calculateAlternativeResult: (values) => 100 * calculateShuntFraction(values),

@@ -2,7 +2,7 @@ import { ROOM_AIR_FIO2 } from '@/features/blood-gas/utils/blood-gas';
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, requireAbove } from '../formula';
+import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
 import { CHOICE_INPUTS } from '../formula-inputs';
 import {
   calculateAirEntrainmentTotalFlow,
@@ -45,7 +45,7 @@ export const THERAPY_FORMULAS = [
     choiceNames: ['cylinderSize'],
     inputNames: ['gaugePressurePsig', 'residualPressurePsig', 'flowLPerMin'],
     exampleValues: { flowLPerMin: 6 },
-    constraints: [requireAbove('gaugePressurePsig', 'residualPressurePsig')],
+    constraints: [createGreaterThanConstraint('gaugePressurePsig', 'residualPressurePsig')],
     calculateResult: calculateCylinderDuration,
     listSteps({ cylinderSize, gaugePressurePsig, residualPressurePsig, flowLPerMin }) {
       const factor = CYLINDER_FACTORS_L_PER_PSIG[cylinderSize];

@@ -1,7 +1,7 @@
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, requireAbove } from '../formula';
+import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
 import {
   calculateAlveolarVentilation,
   calculateDeadSpaceFraction,
@@ -44,7 +44,7 @@ export const VENTILATION_FORMULAS = [
     normalRange: 'About 4–6 L/min in a resting adult',
     note: 'Anatomic dead space is about 1 mL for each pound of predicted body weight, or 2.2 mL/kg.',
     inputNames: ['tidalVolumeMl', 'deadSpaceMl', 'respiratoryRatePerMin'],
-    constraints: [requireAbove('tidalVolumeMl', 'deadSpaceMl')],
+    constraints: [createGreaterThanConstraint('tidalVolumeMl', 'deadSpaceMl')],
     calculateResult: calculateAlveolarVentilation,
     listSteps({ tidalVolumeMl, deadSpaceMl, respiratoryRatePerMin }) {
       const volumeMl = tidalVolumeMl - deadSpaceMl;
@@ -68,7 +68,7 @@ export const VENTILATION_FORMULAS = [
     normalRange: 'About 0.20–0.40',
     note: 'This is the Enghoff form of the Bohr equation. Use the mixed expired PCO₂, not the end-tidal value.',
     inputNames: ['paco2MmHg', 'mixedExpiredPco2MmHg'],
-    constraints: [requireAbove('paco2MmHg', 'mixedExpiredPco2MmHg')],
+    constraints: [createGreaterThanConstraint('paco2MmHg', 'mixedExpiredPco2MmHg')],
     calculateResult: calculateDeadSpaceFraction,
     calculateAlternativeResult: (values) => 100 * calculateDeadSpaceFraction(values),
     listSteps: ({ paco2MmHg: arterial, mixedExpiredPco2MmHg: expired }) => [

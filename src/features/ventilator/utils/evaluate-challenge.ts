@@ -50,7 +50,7 @@ const SAFETY_LIMITS: Goal[] = [
 
 const LIMITS_MET_RESULT: GoalResult = { label: 'Other limits', valueText: 'Met', isMet: true };
 
-function judgeGoal(goal: Goal, breath: Breath): GoalResult {
+function evaluateGoal(goal: Goal, breath: Breath): GoalResult {
   const { label, reading, min = -Infinity, max = Infinity } = goal;
   const value = roundReading(breath, reading);
   return {
@@ -64,16 +64,16 @@ function judgeGoal(goal: Goal, breath: Breath): GoalResult {
  * Returns a result for each of `goals`, then the first violated safety limit or `LIMITS_MET_RESULT`.
  * A limit is skipped while an unmet goal already reports its reading.
  */
-export function judgeChallenge(goals: Goal[], settings: LabSettings) {
+export function evaluateChallenge(goals: Goal[], settings: LabSettings) {
   const breath = solveBreath(settings);
-  const isUnmet = (goal: Goal) => !judgeGoal(goal, breath).isMet;
+  const isUnmet = (goal: Goal) => !evaluateGoal(goal, breath).isMet;
   const violatedLimit = SAFETY_LIMITS.find(
     (limit) =>
       isUnmet(limit) && !goals.some((goal) => goal.reading === limit.reading && isUnmet(goal)),
   );
   const results = [
-    ...goals.map((goal) => judgeGoal(goal, breath)),
-    violatedLimit ? judgeGoal(violatedLimit, breath) : LIMITS_MET_RESULT,
+    ...goals.map((goal) => evaluateGoal(goal, breath)),
+    violatedLimit ? evaluateGoal(violatedLimit, breath) : LIMITS_MET_RESULT,
   ];
   const unmetResults = results.filter(({ isMet }) => !isMet);
 

@@ -8,7 +8,10 @@ import { isEntitlementActive } from '../entitlement/entitlements.ts';
 
 const getAccessQuery = memoizeByIdentity((db: Database) =>
   db
-    .select({ version: contentVersions.version, entitlement: entitlements })
+    .select({
+      version: contentVersions.version,
+      entitlement: { active: entitlements.active, expiresAt: entitlements.expiresAt },
+    })
     .from(contentVersions)
     .leftJoin(entitlements, eq(entitlements.userId, sql.placeholder('userId')))
     .prepare('select_content_access'),

@@ -7,7 +7,7 @@ import type { Purchase } from './receipt-verifier.ts';
 export function isEntitlementActive({
   active,
   expiresAt,
-}: typeof entitlements.$inferSelect): boolean {
+}: Pick<typeof entitlements.$inferSelect, 'active' | 'expiresAt'>): boolean {
   const isExpired = expiresAt !== null && Date.parse(expiresAt) <= Date.now();
   return active && !isExpired;
 }

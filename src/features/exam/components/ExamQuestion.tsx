@@ -8,25 +8,23 @@ import { QuestionStem } from '@/features/questions/components/QuestionStem';
 import { hasQuestionChanged } from '@/features/questions/utils/question-changes';
 import { useLocalMutation } from '@/store/local-data-hooks';
 
-import { saveCrossOut, saveExamChoice } from '../db/exam-edits';
+import { saveCrossOut } from '../db/exam-edits';
 import type { Exam, QuestionItem } from '../db/exam-queries';
+import { useSaveChoice } from '../hooks/use-save-choice';
 import { getCrossedOutIndexes } from '../utils/cross-outs';
 
 /** A question whose answer can be changed, and whose key stays hidden. */
 export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem }) {
-  const choice = useLocalMutation(saveExamChoice);
+  const saveChoice = useSaveChoice(exam.id);
   const crossOut = useLocalMutation(saveCrossOut);
 
   const { question, answer } = item;
   const hasChanged = answer !== undefined && hasQuestionChanged(question, answer);
-  const savedIndex = hasChanged ? undefined : answer?.chosenIndex;
-  // A choice shows while it is being saved. If saving fails, it reverts with a message.
-  const selectedIndex = choice.isPending ? choice.variables.chosenIndex : savedIndex;
   const crossedOutIndexes = getCrossedOutIndexes(exam, question);
 
   function chooseOption(chosenIndex: number) {
     void selectionAsync();
-    choice.mutate({ examId: exam.id, question, chosenIndex });
+    saveChoice({ examId: exam.id, question, chosenIndex });
   }
 
   function getCrossOutProps(optionIndex: number) {
@@ -58,7 +56,7 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
       <QuestionStem question={question} />
       <RadioGroup label="Options">
         {question.options.map((text, index) => {
-          const isChosen = index === selectedIndex;
+          const isChosen = !hasChanged && index === answer?.chosenIndex;
           return (
             <OptionCard
               key={index}

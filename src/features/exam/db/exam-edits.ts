@@ -56,8 +56,8 @@ export function saveExamChoice(
 
     const previous = await readSessionAnswer(tx, examId, question.id);
     if (previous?.chosenIndex === chosenIndex && previous.questionVersion === question.version)
-      return;
-    await saveAnswer(tx, { question, chosenIndex, sessionId: examId, source: 'exam' });
+      return previous;
+    return saveAnswer(tx, { question, chosenIndex, sessionId: examId, source: 'exam' });
   });
 }
 

@@ -64,16 +64,16 @@ export async function expireExam(tx: Database, examId: string): Promise<boolean>
 }
 
 /** Runs `edit` only while the exam is in progress. After `endsAt`, it expires the exam instead. */
-export async function editExam(
+export async function editExam<Result>(
   tx: Database,
   examId: string,
-  edit: (session: ExamSession) => Promise<void>,
-): Promise<void> {
+  edit: (session: ExamSession) => Promise<Result>,
+): Promise<Result | undefined> {
   const session = await readExamSession(tx, examId);
   if (session?.status !== 'inProgress') return;
 
-  if (isOverdue(session, new Date())) await saveExpiry(tx, session);
-  else await edit(session);
+  if (!isOverdue(session, new Date())) return edit(session);
+  await saveExpiry(tx, session);
 }
 
 export function submitExam(tx: Database, examId: string): Promise<void> {

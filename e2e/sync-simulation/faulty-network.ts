@@ -25,9 +25,6 @@ export function createFaultyNetwork(
       async function deliverRequest() {
         const response = await fetch(url, { method, headers, body });
         const text = await response.text();
-        // A token refreshed within the same second equals the one that it replaces.
-        if (url.endsWith('/auth/refresh'))
-          usedTokens.delete(`Bearer ${JSON.parse(text).accessToken}`);
         return { status: response.status, text: async () => text };
       }
       if (token && method !== 'GET') pushReplays.push(deliverRequest);

@@ -1,4 +1,4 @@
-import { subtle } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 
 import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
@@ -54,6 +54,7 @@ export async function signAccessToken(config: Config, claims: AccessClaims): Pro
     canSetPassword: claims.canSetPassword,
   })
     .setProtectedHeader({ alg: ALGORITHM })
+    .setJti(randomUUID())
     .setIssuedAt()
     .setExpirationTime(ACCESS_TOKEN_LIFETIME)
     .sign(await getSigningKey(config));

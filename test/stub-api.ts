@@ -19,6 +19,10 @@ export class ErrorResponse {
   ) {}
 }
 
+export function refuseToken(): ErrorResponse {
+  return new ErrorResponse(401, 'invalid_token');
+}
+
 /** Maps a route to a handler that returns a JSON body or an `ErrorResponse`. */
 export type StubHandlers = Record<string, (request: StubRequest) => unknown>;
 

@@ -4,9 +4,7 @@ import { profiles } from '@/db/schema/records';
 import { openUserDatabase } from '@/db/user-database';
 import { USER_ID } from '@test/factories';
 import { pressButton, renderApp } from '@test/render-app';
-import { ErrorResponse, type StubHandlers } from '@test/stub-api';
-
-const refuseToken = () => new ErrorResponse(401, 'invalid_token');
+import { refuseToken, type StubHandlers } from '@test/stub-api';
 
 async function openDeletionSheet(api: StubHandlers = {}) {
   const { services, requests } = await renderApp({ url: '/profile', api });

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildProfile, SESSION, USER_ID } from '@test/factories';
 import { advanceTime, fillField, pressButton, pressControl, renderApp } from '@test/render-app';
-import { ErrorResponse, type StubRequest } from '@test/stub-api';
+import { ErrorResponse, refuseToken, type StubRequest } from '@test/stub-api';
 
 const SIGN_IN_LINK = '/magic-link?purpose=signIn&code=code-1';
 const PASSWORD_LINK = '/magic-link?purpose=setPassword&code=code-2';
@@ -210,7 +210,6 @@ describe('changing the password', () => {
   });
 
   it('offers a new link when the token expired before saving', async () => {
-    const refuseToken = () => new ErrorResponse(401, 'invalid_token');
     const { services } = await renderApp({ api: { ...api, 'PUT /account/password': refuseToken } });
     const openConnection = jest.spyOn(services.sqlite, 'openConnection');
     await submitNewPassword();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SESSION } from '@test/factories';
 import { fillField, pressButton, renderApp } from '@test/render-app';
-import { ErrorResponse, type StubHandlers } from '@test/stub-api';
+import { ErrorResponse, refuseToken, type StubHandlers } from '@test/stub-api';
 
 async function submitSignIn(api: StubHandlers, email = 'student@example.com') {
   const app = await renderApp({ url: '/sign-in', isSignedIn: false, api });
@@ -61,8 +61,6 @@ it('refuses a new password of 7 characters', async () => {
 });
 
 it('asks for sign-in when the server refuses the refresh token', async () => {
-  const refuseToken = () => new ErrorResponse(401, 'invalid_token');
-
   await renderApp({ api: { 'GET /profile': refuseToken, 'POST /auth/refresh': refuseToken } });
 
   expect(screen.getByText(/^Please sign in again/)).toBeOnTheScreen();

@@ -36,9 +36,5 @@ export function DeckScreen() {
     );
   }
 
-  return (
-    <>
-      <DeckPlayer key={moduleId} deck={query.data} />
-    </>
-  );
+  return <DeckPlayer key={moduleId} deck={query.data} />;
 }

@@ -12,7 +12,7 @@ import {
   stemPreview,
 } from '@/features/questions/db/question-summaries';
 import { STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
-import { normalizeSearchText } from '@/lib/search-text';
+import { containsTerms, normalizeSearchText } from '@/lib/search-text';
 
 import type { BrowserFilters } from '../utils/browser-filters';
 
@@ -68,10 +68,7 @@ async function findMatchingIds(
     .orderBy(...listSortKeys(hasFullAccess));
 
   return rows
-    .filter(
-      ({ preview }) =>
-        preview === null || terms.every((term) => normalizeSearchText(preview).includes(term)),
-    )
+    .filter(({ preview }) => preview === null || containsTerms(normalizeSearchText(preview), terms))
     .map(({ id }) => id);
 }
 

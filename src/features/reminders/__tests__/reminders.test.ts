@@ -11,7 +11,7 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '@test/render-app';
-import { ErrorResponse, type StubHandlers } from '@test/stub-api';
+import { refuseToken, type StubHandlers } from '@test/stub-api';
 import { setTimeZone } from '@test/time-zone';
 
 const LATER = '2027-03-09T15:00:00.000Z';
@@ -233,8 +233,6 @@ describe('after a sync', () => {
   });
 
   it('has no reminders if the server ended the session', async () => {
-    const refuseToken = () => new ErrorResponse(401, 'invalid_token');
-
     const schedule = await readScheduleAfterSync({
       'GET /profile': refuseToken,
       'POST /auth/refresh': refuseToken,

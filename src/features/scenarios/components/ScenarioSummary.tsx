@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
+import { formatDecimal } from '@/lib/decimals';
 import { calculatePercent, formatCount } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
@@ -14,7 +15,7 @@ import { CaseProgress } from './CaseProgress';
 import { DecisionReview } from './DecisionReview';
 import type { Scenario } from '../db/scenario-queries';
 import type { Decision } from '../utils/decisions';
-import { calculateScore, formatPoints, getScoreHeadline } from '../utils/scores';
+import { calculateScore, getScoreHeadline } from '../utils/scores';
 
 interface ScenarioSummaryProps {
   scenario: Scenario;
@@ -24,7 +25,7 @@ interface ScenarioSummaryProps {
 
 export function ScenarioSummary({ scenario, decisions, onRetry }: ScenarioSummaryProps) {
   const score = calculateScore(decisions);
-  const scoreText = `${formatPoints(score.points)} of ${formatCount(score.possiblePoints, 'point')}`;
+  const scoreText = `${formatDecimal(score.points)} of ${formatCount(score.possiblePoints, 'point')}`;
   const bestCount = decisions.filter((item) => item.chosenOption === item.bestOption).length;
 
   return (
@@ -43,7 +44,7 @@ export function ScenarioSummary({ scenario, decisions, onRetry }: ScenarioSummar
         graphic={
           <ProgressRing
             progress={calculatePercent(score.points, score.possiblePoints) / 100}
-            value={formatPoints(score.points)}
+            value={formatDecimal(score.points)}
             caption={`of ${score.possiblePoints}`}
             accessibilityLabel={`Score: ${scoreText}`}
           />

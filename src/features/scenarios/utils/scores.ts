@@ -1,5 +1,6 @@
 import type { ScenarioAttempt, ScenarioStep } from '@/api/types';
 import { sumBy } from '@/lib/arrays';
+import { formatDecimal } from '@/lib/decimals';
 import type { Tone } from '@/theme/colors';
 
 import { type Decision, resolveDecisions } from './decisions';
@@ -18,13 +19,8 @@ export function calculateScore(decisions: Decision[]): Score {
   };
 }
 
-/** Uses a true minus sign, which screen readers pronounce. */
-export function formatPoints(points: number): string {
-  return String(points).replace('-', '−');
-}
-
 export function formatSignedPoints(points: number): string {
-  return points > 0 ? `+${points}` : formatPoints(points);
+  return points > 0 ? `+${points}` : formatDecimal(points);
 }
 
 /** Returns "+2 points" or "−1 point". */
@@ -50,7 +46,7 @@ export function describeBestAttempt(
   steps: ScenarioStep[],
 ): { label: string; tone: Tone } {
   const score = calculateScore(resolveDecisions(steps, choices));
-  const label = `Best ${formatPoints(points)}`;
+  const label = `Best ${formatDecimal(points)}`;
   if (choices.length !== steps.length || score.points !== points) return { label, tone: 'neutral' };
   return {
     label: `${label}/${score.possiblePoints}`,

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import { getButton, getText, openTab, signIn } from './support/actions';
 import { test } from './support/fixtures';
+import { getButton, getText } from './support/locators';
+import { openTab } from './support/navigation';
 
 test('deleting the account ends its other sessions too', async ({ page }) => {
   const account = await createAccount();

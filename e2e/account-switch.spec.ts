@@ -1,17 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { fillCredentials, signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import {
-  answerQuestions,
-  fillCredentials,
-  getButton,
-  openTab,
-  setServerReachable,
-  signIn,
-  startModule,
-  waitForSync,
-} from './support/actions';
+import { setServerReachable } from './support/device-conditions';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
+import { openTab } from './support/navigation';
+import { answerQuestions, startModule } from './support/practice-actions';
 
 async function signOutWithUnsyncedAnswer(page: Page) {
   await setServerReachable(page, false);

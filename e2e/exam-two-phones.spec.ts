@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import {
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  setAirplaneMode,
-  signIn,
-  waitForSync,
-} from './support/actions';
+import { setAirplaneMode } from './support/device-conditions';
 import {
   answerExamQuestions,
   fetchExamSessions,
@@ -18,6 +11,8 @@ import {
   submitExam,
 } from './support/exam-actions';
 import { test } from './support/fixtures';
+import { getButton, getHeading, getText } from './support/locators';
+import { openTab } from './support/navigation';
 
 test('an exam finished on a second phone takes in the first phone’s late answers', async ({
   page,

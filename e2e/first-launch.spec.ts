@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { fillCredentials } from './support/account-actions';
 import { generateEmail } from './support/accounts';
-import { answerQuestions, fillCredentials, getButton, getText } from './support/actions';
 import { test } from './support/fixtures';
+import { getButton, getText } from './support/locators';
+import { answerQuestions } from './support/practice-actions';
 
 test('a new student goes from Welcome to Results', async ({ page }) => {
   await page.goto('/');

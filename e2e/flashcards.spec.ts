@@ -1,15 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import {
-  getButton,
-  getText,
-  openTab,
-  setAirplaneMode,
-  signIn,
-  waitForSync,
-} from './support/actions';
+import { setAirplaneMode } from './support/device-conditions';
 import { test } from './support/fixtures';
+import { getButton, getText } from './support/locators';
+import { openTab } from './support/navigation';
 import { setMorningClock } from './support/study-history';
 
 async function openDeck(page: Page): Promise<void> {

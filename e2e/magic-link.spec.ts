@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { fillCredentials, waitForSync } from './support/account-actions';
 import { createAccount, generateEmail } from './support/accounts';
-import { fillCredentials, getButton, getHeading, waitForSync } from './support/actions';
 import { test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import { openMailedLink, sendLink } from './support/mail';
 
 test('a mailed link creates an account, and works once', async ({ page, secondPage }) => {

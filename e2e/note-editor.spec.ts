@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import { getButton, signIn } from './support/actions';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 test('the note field keeps its text and focus after the first character', async ({ page }) => {
   await signIn(page, await createAccount());

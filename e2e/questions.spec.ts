@@ -1,17 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import {
-  answerQuestions,
-  getButton,
-  getHeading,
-  getText,
-  setAirplaneMode,
-  signIn,
-  startModule,
-  waitForSync,
-} from './support/actions';
+import { setAirplaneMode } from './support/device-conditions';
 import { test } from './support/fixtures';
+import { getButton, getHeading, getText } from './support/locators';
+import { answerQuestions, startModule } from './support/practice-actions';
 import { getQuestionRows, openBrowser, saveNote } from './support/question-actions';
 
 const QUESTION_URL = '/questions/oxygen-therapy-1';

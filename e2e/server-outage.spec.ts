@@ -1,17 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
-import {
-  answerQuestions,
-  getButton,
-  getText,
-  openTab,
-  setServerReachable,
-  signIn,
-  startModule,
-  waitForSync,
-} from './support/actions';
+import { setServerReachable } from './support/device-conditions';
 import { test } from './support/fixtures';
+import { getButton, getText } from './support/locators';
+import { openTab } from './support/navigation';
+import { answerQuestions, startModule } from './support/practice-actions';
 
 test('answers given across a relaunch during an outage all reach the server', async ({ page }) => {
   const account = await createAccount();

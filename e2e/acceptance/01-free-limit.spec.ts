@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { answerQuestions, getButton, getHeading, signIn, startModule } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
+import { answerQuestions, startModule } from '../support/practice-actions';
 
 test('a free account plays 10 oxygen therapy questions, and the 11th opens the paywall', async ({
   page,

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, openTab, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 test('a free user who taps Exam meets the paywall', async ({ page }) => {
   await signIn(page, await createAccount());

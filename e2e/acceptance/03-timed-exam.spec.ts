@@ -2,10 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import { MS_PER_MINUTE } from '@/lib/dates';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getText, signIn } from '../support/actions';
 import { answerExamQuestions, fetchExamSessions, startQuickExam } from '../support/exam-actions';
 import { test } from '../support/fixtures';
+import { getText } from '../support/locators';
 
 /** In the preview, `AppState` follows the document's visibility. */
 function setVisibility(page: Page, visibilityState: 'hidden' | 'visible') {

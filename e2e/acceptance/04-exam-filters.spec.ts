@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, getText, openTab, signIn } from '../support/actions';
 import { startQuickExam } from '../support/exam-actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 test('Quick with the NICU filter offers the 12 questions that match', async ({ page }) => {
   await signIn(page, await createAccount({ isPaid: true }));

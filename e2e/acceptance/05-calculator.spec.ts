@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getHeading, setAirplaneMode } from '../support/actions';
+import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getHeading } from '../support/locators';
 import { fillNumberFields, openPaidTool } from '../support/tool-actions';
 
 test('pH 7.28, PaCO₂ 55 and HCO₃⁻ 25 is an uncompensated respiratory acidosis', async ({

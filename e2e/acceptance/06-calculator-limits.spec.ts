@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getHeading, getText } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getHeading, getText } from '../support/locators';
 import { fillNumberFields, openPaidTool } from '../support/tool-actions';
 
 test('an FiO₂ of 1.4 is refused with a range message', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, getText, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
 import { getQuestionRows, openBrowser, openReview, saveNote } from '../support/question-actions';
 
 test('after its note is deleted, a bookmarked question is in Review and not under With note', async ({

@@ -1,8 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { answerQuestions, getButton, openTab, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
+import { answerQuestions } from '../support/practice-actions';
 import { getQuestionRows, openReview } from '../support/question-actions';
 
 test('a wrong answer appears in missed review and lowers the module’s accuracy', async ({

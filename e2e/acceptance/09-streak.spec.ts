@@ -2,9 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import { getResponseData } from '@/api/api-error';
 
+import { signIn } from '../support/account-actions';
 import { createAccount, type TestAccount } from '../support/accounts';
-import { answerQuestions, getButton, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { answerQuestions } from '../support/practice-actions';
 import { pushStudyDays, setMorningClock } from '../support/study-history';
 
 async function signInWithHistory(page: Page, dayOffsets: number[]): Promise<TestAccount> {

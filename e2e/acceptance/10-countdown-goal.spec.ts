@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getText, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getText } from '../support/locators';
 import { getRelativeDate, setMorningClock } from '../support/study-history';
 
 test('300 unanswered questions and 10 days raise a goal of 20 to 30', async ({ page }) => {

@@ -1,17 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { signIn, waitForSync } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import {
-  answerQuestions,
-  getButton,
-  getText,
-  openTab,
-  setAirplaneMode,
-  signIn,
-  startModule,
-  waitForSync,
-} from '../support/actions';
+import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
+import { answerQuestions, startModule } from '../support/practice-actions';
 
 test('5 answers given in airplane mode reach a second phone', async ({ page, secondPage }) => {
   const account = await createAccount();

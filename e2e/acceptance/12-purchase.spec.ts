@@ -1,16 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import {
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  setBillingMode,
-  signIn,
-  startModule,
-} from '../support/actions';
+import { setBillingMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
+import { startModule } from '../support/practice-actions';
 
 async function openPaywall(page: Page) {
   await openTab(page, 'Profile');

@@ -1,15 +1,11 @@
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import {
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  setServerReachable,
-  signIn,
-} from '../support/actions';
+import { setServerReachable } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
 import { openMailedLink, sendLink, waitForMail } from '../support/mail';
+import { openTab } from '../support/navigation';
 
 test('magic link', async ({ page }) => {
   const { email } = await createAccount();

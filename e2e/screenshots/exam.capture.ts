@@ -6,10 +6,12 @@ import { getLocalDate, MS_PER_DAY, MS_PER_MINUTE } from '@/lib/dates';
 import { buildAnswer, buildExamSession } from '@test/factories';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount, type TestAccount } from '../support/accounts';
-import { getButton, getHeading, openTab, signIn } from '../support/actions';
 import { startQuickExam } from '../support/exam-actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 const EXAM_LENGTH = 185;
 

@@ -3,9 +3,11 @@ import type { Locator } from '@playwright/test';
 import { getResponseData } from '@/api/api-error';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount, type TestAccount } from '../support/accounts';
-import { getButton, getHeading, getText, setAirplaneMode, signIn } from '../support/actions';
+import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
 import { getRelativeDate, pushStudyDays, setMorningClock } from '../support/study-history';
 
 /** Correct answers out of 18 on each day, up to today. Null is a day without answers. */

@@ -1,7 +1,9 @@
 import { captureScreen } from './capture-screen';
+import { fillCredentials } from '../support/account-actions';
 import { generateEmail } from '../support/accounts';
-import { fillCredentials, getButton, getHeading, setServerReachable } from '../support/actions';
+import { setServerReachable } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');

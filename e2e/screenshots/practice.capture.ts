@@ -1,15 +1,10 @@
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import {
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  setAirplaneMode,
-  setBillingMode,
-  signIn,
-} from '../support/actions';
+import { setAirplaneMode, setBillingMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 test('a free module', async ({ page }) => {
   await signIn(page, await createAccount());

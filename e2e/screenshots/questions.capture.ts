@@ -1,9 +1,11 @@
 import { buildExamSession } from '@test/factories';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, setAirplaneMode, signIn } from '../support/actions';
+import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { fillNote, getQuestionRows, openBrowser, openReview } from '../support/question-actions';
 
 const NOTE_TEXT =

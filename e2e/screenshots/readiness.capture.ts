@@ -4,9 +4,10 @@ import { buildAnswer } from '@test/factories';
 import { createSeededRandom } from '@test/seeded-random';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 
 const ACCURACY = 0.76;
 const STUDENTS = [

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, openTab, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 async function captureReminders(page: Page, name: string): Promise<void> {
   await getHeading(page, 'Reminders').evaluate((heading) => heading.scrollIntoView());

@@ -4,18 +4,13 @@ import { buildNote } from '@test/factories';
 
 import { captureScreen } from './capture-screen';
 import { blockDatabaseQueries, failDatabaseQueries } from './database-faults';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import {
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  setBillingMode,
-  setServerReachable,
-  signIn,
-  startModule,
-} from '../support/actions';
+import { setBillingMode, setServerReachable } from '../support/device-conditions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
+import { startModule } from '../support/practice-actions';
 import { openBrowser } from '../support/question-actions';
 import { setMorningClock } from '../support/study-history';
 

@@ -8,16 +8,11 @@ import { MS_PER_DAY } from '@/lib/dates';
 import { buildAnswer } from '@test/factories';
 
 import { captureScreen } from './capture-screen';
+import { fillCredentials, signIn } from '../support/account-actions';
 import { createAccount, type TestAccount } from '../support/accounts';
-import {
-  fillCredentials,
-  getButton,
-  getHeading,
-  getText,
-  openTab,
-  signIn,
-} from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { getApiUrl } from '../support/scratch-server';
 
 const WIDEST_TABLE_CARD_IDS = [

@@ -1,7 +1,9 @@
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, openTab, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { fillNumberFields, openPaidTool } from '../support/tool-actions';
 
 test('the Tools tab of a free account', async ({ page }) => {

@@ -1,9 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
+import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { getButton, getHeading, getText, openTab, signIn } from '../support/actions';
 import { test } from '../support/fixtures';
+import { getButton, getHeading, getText } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 /** Clicks the slider of the control `name` at `fraction` of its width. */
 async function moveSlider(page: Page, name: string, fraction: number): Promise<void> {

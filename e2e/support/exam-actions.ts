@@ -3,7 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { getResponseData } from '@/api/api-error';
 
 import type { TestAccount } from './accounts';
-import { chooseOption, getButton, getHeading, openTab } from './actions';
+import { getButton, getHeading } from './locators';
+import { openTab } from './navigation';
+import { chooseOption } from './practice-actions';
 
 export async function startQuickExam(page: Page): Promise<void> {
   await openTab(page, 'Exam');

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getHeading } from './actions';
+import { getButton, getHeading } from './locators';
 import { getInboxUrl } from './scratch-server';
 
 interface Mail {

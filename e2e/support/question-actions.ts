@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, openTab } from './actions';
+import { getButton } from './locators';
+import { openTab } from './navigation';
 
 /** The rows of the Question Browser or Review. */
 export function getQuestionRows(page: Page): Locator {

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { signIn } from './account-actions';
 import { createAccount } from './accounts';
-import { getButton, openTab, signIn } from './actions';
+import { getButton } from './locators';
+import { openTab } from './navigation';
 
 /** Signs in to a new paid account, and opens `toolTitle` from the Tools tab. */
 export async function openPaidTool(page: Page, toolTitle: string): Promise<void> {

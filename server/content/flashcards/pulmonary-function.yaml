@@ -24,7 +24,7 @@
   back: |
     FEV₁ or FVC rises by more than 10% of predicted
 
-    The older rule was at least 12% and 200 mL from baseline.
+    For asthma, GINA keeps the older rule of at least 12% and 200 mL from baseline.
 
 - id: spirometry-repeatability-limit
   front: How closely must an adult's two best FVCs, and two best FEV₁s, agree?

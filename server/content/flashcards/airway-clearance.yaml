@@ -117,6 +117,8 @@
   back: |
     Untreated tension pneumothorax
 
+    Withhold IPPB in any undrained pneumothorax, since pressure can put it under tension.
+
 - id: cystic-fibrosis-inhaled-antibiotic-timing
   front: When in a cystic fibrosis session is the inhaled antibiotic taken?
   back: |

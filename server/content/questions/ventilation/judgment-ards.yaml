@@ -493,6 +493,7 @@
     Unstable alveoli collapse within seconds of losing PEEP and reopen slowly. Set and test
     the transport ventilator first, preoxygenate, then clamp for the few seconds of the
     change. The technique suits a patient who is making no breathing efforts.
+    Light plastic clamps and wire-reinforced tubes hold pressure poorly.
 
 - id: ards-waveforms-under-deep-sedation
   difficulty: mastery

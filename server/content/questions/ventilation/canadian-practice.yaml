@@ -97,7 +97,7 @@
   blueprint: III
   outlineCode: III.E
   tracks: [canadian]
-  referenceCardId: adjusting-the-ventilator
+  referenceCardId: acid-base-interpretation
   stem: |
     Overnight, the minute volume of a patient on pressure support climbs from 8 to 16 L/min. Oxygenation and lung mechanics are unchanged, and the nurse asks about more sedation.
 

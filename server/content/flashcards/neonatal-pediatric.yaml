@@ -29,7 +29,7 @@
   back: |
     Mask, Reposition, Suction, Open mouth, Pressure, Alternative airway
 
-    Use these steps when the heart rate is not rising and the chest is not moving.
+    Use them when the heart rate is not rising and the chest is not moving. Begin with those most likely to help.
 - id: newborn-compression-threshold
   front: When do chest compressions start in a newborn?
   back: |
@@ -179,7 +179,7 @@
   back: |
     Nebulized epinephrine and dexamethasone
 
-    Observe for at least 2 hours after epinephrine.
+    Observe for 2 to 4 hours after epinephrine.
 - id: epiglottitis-bedside-picture
   front: Which findings suggest epiglottitis instead of croup?
   back: |

@@ -108,7 +108,7 @@
   back: |
     Normal: 35 to 45 mm Hg
 
-    Hypocapnia reduces cerebral blood flow.
+    Many teams aim for the lower half, 35 to 40 mm Hg. Hypocapnia reduces cerebral blood flow.
 
 - id: cerebral-perfusion-pressure-formula
   front: How is cerebral perfusion pressure calculated?

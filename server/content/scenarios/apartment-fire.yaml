@@ -97,7 +97,7 @@ steps:
         caseUpdate: The pharmacist intervenes and supplies hydroxocobalamin.
       - text: Hydroxocobalamin, keeping FiO₂ at 1.0
         points: 2
-        feedback: Shock and severe lactic acidosis after an enclosed fire suggest cyanide.
+        feedback: Shock and severe lactic acidosis after an enclosed fire suggest cyanide. Her confusion is also a reason to seek advice on hyperbaric oxygen.
         caseUpdate: Her pressure improves and lactate begins to fall.
   - prompt: |
       Eight hours later, the poisoning has cleared. At the same VT, PIP has risen from 28 to

@@ -81,19 +81,19 @@ steps:
       - text: Raise the FiO₂ to 1.0 and leave
         points: -1
         feedback: Oxygen would delay the alarms while the CO₂ kept rising.
-        caseUpdate: Another spell follows, and she is intubated, at 11 cm.
+        caseUpdate: Another spell follows, and she is intubated, at 10.5 cm.
       - text: Try nasal ventilation on the way
         points: 0
         feedback: It might be tried in an ICU, but failure on the road would be dangerous.
-        caseUpdate: The transport physician asks for intubation first. The tube is secured at 11 cm.
+        caseUpdate: The transport physician asks for intubation first. The tube is secured at 10.5 cm.
       - text: Leave now and drive faster
         points: -2
         feedback: Speed cannot make 2 hours of recurrent apnea safe.
-        caseUpdate: She stops breathing at the door and is brought back to be intubated, at 11 cm.
+        caseUpdate: She stops breathing at the door and is brought back to be intubated, at 10.5 cm.
       - text: Intubate before leaving
         points: 2
         feedback: CPAP has failed, and a hospital room is safer for intubation than a roadside.
-        caseUpdate: A cuffed tube is placed and confirmed at 11 cm at the lip.
+        caseUpdate: A cuffed tube is placed and confirmed at 10.5 cm at the lip.
   - prompt: |
       On the transport ventilator her VT is 35 mL at 30/min. Someone has fitted an adult heat and moisture exchanger and a flex tube. The PETCO₂ climbs, and its baseline stays above zero.
 
@@ -117,7 +117,7 @@ steps:
         feedback: The adult parts hold more than her whole tidal volume, so she is rebreathing.
         caseUpdate: The baseline returns to zero, and the PETCO₂ falls to 50 mm Hg.
   - prompt: |
-      An hour into the drive, the PIP rises from 24 to 38 cm H₂O. Both sides of the chest move poorly, and she is hard to bag with 100% oxygen. The tube is unkinked at 11 cm, and a small, sloping capnogram is present.
+      An hour into the drive, the PIP rises from 24 to 38 cm H₂O. Both sides of the chest move poorly, and she is hard to bag with 100% oxygen. The tube is unkinked at 10.5 cm, and a small, sloping capnogram is present.
 
       What do you do next?
     vitalSigns: { heartRate: 180, respiratoryRate: 30, spo2Percent: 84, bloodPressure: 86/50 }

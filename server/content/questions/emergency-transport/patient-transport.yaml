@@ -299,10 +299,10 @@
 
     What should the respiratory therapist recommend for the return trip?
   clinicalData:
-    - { label: pH, value: '7.60' }
+    - { label: pH, value: '7.56' }
     - { label: PaCO₂, value: 24 mm Hg }
     - { label: PaO₂, value: 310 mm Hg }
-    - { label: HCO₃⁻, value: 23 mEq/L }
+    - { label: HCO₃⁻, value: 21 mEq/L }
   options:
     - text: A lower oxygen flow to the resuscitator
       explanation: This would lower the PaO₂ and leave the PaCO₂ unchanged.

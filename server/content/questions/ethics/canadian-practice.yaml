@@ -32,7 +32,6 @@
   blueprint: III
   outlineCode: III.I
   tracks: [canadian]
-  referenceCardId: consent-and-directives
   stem: |
     A capable patient with advanced ALS asks her respiratory therapist how she could be
     assessed for medical assistance in dying.

@@ -97,7 +97,6 @@
   outlineCode: DCJ.infection
   tracks: [canadian]
   guideline: Canadian Tuberculosis Standards, 8th edition
-  referenceCardId: isolation-precautions
   stem: |
     A patient from a remote community with a tuberculosis outbreak attends a Canadian regional
     clinic with 5 weeks of productive cough and an upper-lobe cavity. The patient is in airborne

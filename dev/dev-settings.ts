@@ -1,6 +1,4 @@
 export const BILLING_MODES = ['succeed', 'cancel', 'fail', 'slow', 'unavailable'] as const;
-/** The preview rereads `fontScale` when the window receives this event. */
-export const FONT_SCALE_EVENT = 'fontscalechange';
 
 export type BillingMode = (typeof BILLING_MODES)[number];
 
@@ -8,7 +6,7 @@ export interface DevSettings {
   billingMode?: BillingMode;
   /** Overrides the address that the dev entry derives from Expo's dev server. */
   apiUrl?: string;
-  /** The system font scale that the preview emulates. */
+  /** The system font scale that the preview emulates, from the next resize of its viewport. */
   fontScale?: number;
 }
 

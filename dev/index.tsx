@@ -11,6 +11,7 @@ import { deviceServices } from '@/services/device-services';
 import { devSettings } from './dev-settings';
 import { DevMenu } from './DevMenu';
 import { createFakeBilling } from './fake-billing';
+import { emulateFontScale } from './preview/emulate-font-scale';
 import { createPreviewServices } from './preview/preview-services';
 
 const isPreview = Platform.OS === 'web';
@@ -23,6 +24,8 @@ const services: AppServices = {
   apiUrl: devSettings.apiUrl ?? `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
   createBilling: createFakeBilling,
 };
+
+if (isPreview) emulateFontScale();
 
 registerRootComponent(() => (
   <>

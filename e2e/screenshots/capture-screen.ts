@@ -3,8 +3,6 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { FONT_SCALE_EVENT } from '../../dev/dev-settings';
-
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 300;
 
@@ -32,6 +30,7 @@ const VARIANTS: Record<string, Variant> = {
   'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
   'light-320': SMALL_VARIANT,
   'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
+  'large-text-320': { ...SMALL_VARIANT, fontScale: 2 },
 };
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
@@ -39,7 +38,7 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   await page.evaluate(
-    `devSettings.fontScale = ${fontScale}; dispatchEvent(new Event('${FONT_SCALE_EVENT}'))`,
+    `devSettings.fontScale = ${fontScale}; visualViewport.dispatchEvent(new Event('resize'))`,
   );
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

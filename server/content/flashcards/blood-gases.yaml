@@ -57,7 +57,7 @@
   back: |
     About 3.5 to 4 mEq/L
 
-    Renal compensation takes 3 to 5 days.
+    Renal compensation takes 3 to 5 days. Stable patients often run a little above this rule.
 
 - id: acute-hypercapnia-ph-fall
   front: How much does pH fall with an acute 10 mm Hg rise in PaCO₂?
@@ -174,7 +174,7 @@
   back: |
     Within 30 minutes, kept at room temperature
 
-    Icing a plastic syringe lets oxygen enter the sample.
+    Oxygen passes through plastic, and ice does not prevent that, so sooner is better.
 
 - id: liquid-heparin-dilution-effect
   front: What does excess liquid heparin do to PCO₂ and HCO₃⁻?

@@ -21,7 +21,7 @@
   back: |
     (1.34 × Hb × SaO₂) + (0.003 × PaO₂)
 
-    With Hb in g/dL and SaO₂ as a decimal, normal is about 20 mL/dL.
+    With Hb in g/dL and SaO₂ as a decimal, normal is about 16 to 20 mL/dL.
 - id: oxygen-delivery-calculation
   front: How is oxygen delivery calculated?
   back: |

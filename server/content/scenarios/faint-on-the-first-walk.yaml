@@ -27,7 +27,7 @@ steps:
         caseUpdate: He grows more distressed, and the nurse applies a nonrebreathing mask.
       - text: Apply a nonrebreathing mask
         points: 2
-        feedback: Severe hypoxemia is treated at once, while the cause is being sought.
+        feedback: An SpO₂ of 83% with distress is treated at once, while the cause is being sought.
         caseUpdate: His saturation climbs over the next two minutes.
   - prompt: |
       Breath sounds are clear and equal, and the neck veins are distended. His left thigh is newly

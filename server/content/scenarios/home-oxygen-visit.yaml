@@ -116,7 +116,7 @@ steps:
         caseUpdate: 'You find a burn hole in the cushion and correct the advice: oxygen off, wait, and go outside.'
       - text: Shut off the oxygen, wait and go outdoors
         points: 2
-        feedback: Oxygen lingers in hair and clothing. She should remove the cannula, shut off the supply, wait at least 10 minutes and go outside.
+        feedback: Oxygen lingers in hair and clothing. She should remove the cannula, shut off the supply, wait at least 10 minutes and go outside. This lowers the risk of fire but does not make smoking safe.
         caseUpdate: She and her son repeat the steps back to you. She agrees to talk about quitting at your next visit.
       - text: Turn the flow down to 1 L/min
         points: -2

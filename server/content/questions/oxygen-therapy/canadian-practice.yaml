@@ -36,7 +36,6 @@
   blueprint: III
   outlineCode: III.I
   tracks: [canadian]
-  referenceCardId: cylinders-and-home-oxygen
   stem: |
     A client with COPD receives publicly funded home oxygen in Ontario and will move permanently
     to Alberta in 2 months. The client has no federal or private benefits and asks who will pay

@@ -22,6 +22,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     timezone: 'UTC',
     onboardedAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
+    fieldTimestamps: {},
     ...overrides,
   };
 }

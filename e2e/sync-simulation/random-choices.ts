@@ -1,3 +1,4 @@
+import { drawItem } from '@/lib/random-draws';
 import { createSeededRandom } from '@test/seeded-random';
 
 export function createRandomChoices(seed: number) {
@@ -7,11 +8,7 @@ export function createRandomChoices(seed: number) {
   return {
     pickInteger,
     pickBoolean: (trueProbability = 0.5) => random() < trueProbability,
-    pickItem<Item>(items: readonly Item[]): Item {
-      const item = items[pickInteger(items.length)];
-      if (item === undefined) throw new Error('items is empty.');
-      return item;
-    },
+    pickItem: <Item>(items: readonly Item[]) => drawItem(random, items),
   };
 }
 

@@ -4,12 +4,15 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/connection';
 import { bookmarks, examSessions, notes, profiles, streaks } from '@/db/schema/records';
-import { type RecordsByKind, type SyncedKind } from '@/db/synced-records';
+import { RECORD_KINDS, type RecordsByKind, type SyncedKind } from '@/db/synced-records';
+import { applyProfileChanges, type ProfileChanges } from '@/features/profile/utils/profile-changes';
 import { getLocalDate, getNextTimestamp } from '@/lib/dates';
 import { TRACKS } from '@/lib/labels';
 import { buildAnswer, buildExamSession, buildNote } from '@test/factories';
 
 import type { RandomChoices } from './random-choices';
+
+export const SYNCED_KINDS: SyncedKind[] = [...RECORD_KINDS, 'profile'];
 
 /** In ascending precedence. */
 export const EXAM_STATUSES = ['inProgress', 'abandoned', 'expired', 'submitted'] as const;
@@ -126,14 +129,13 @@ export const recordGenerators: RecordGenerators = {
   async profile({ db, random, now }) {
     const [previous] = await db.select().from(profiles);
     if (!previous) throw new Error('The phone has no profile: sync it before the first write.');
-    return {
-      ...previous,
-      track: random.pickItem(TRACKS),
-      examDate: random.pickItem([null, getLocalDate(now)]),
-      dailyGoal: 5 + random.pickInteger(196),
-      reminderTime: random.pickItem([null, '00:00', '18:30']),
-      streakAlerts: random.pickBoolean(),
-      updatedAt: getNextTimestamp(now, previous.updatedAt),
-    };
+    const changes = random.pickItem<ProfileChanges>([
+      { track: random.pickItem(TRACKS) },
+      { examDate: random.pickItem([null, getLocalDate(now)]) },
+      { dailyGoal: 5 + random.pickInteger(196) },
+      { reminderTime: random.pickItem([null, '00:00', '18:30']) },
+      { streakAlerts: random.pickBoolean() },
+    ]);
+    return applyProfileChanges(previous, changes, now);
   },
 };

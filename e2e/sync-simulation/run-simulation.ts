@@ -1,15 +1,13 @@
-import { RECORD_KINDS, saveRecord, type SyncedKind } from '@/db/synced-records';
+import { saveRecord } from '@/db/synced-records';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/lib/dates';
 
 import { createFaultInjector } from './fault-injector';
 import { createFaultyNetwork } from './faulty-network';
 import { createRandomChoices } from './random-choices';
-import { recordGenerators } from './random-records';
-import { createPhone, type Phone } from './simulated-phone';
+import { recordGenerators, SYNCED_KINDS } from './random-records';
+import { createSyncedPhone, type Phone } from './simulated-phone';
 import { createWriteLog } from './write-log';
 import { createAccount } from '../support/accounts';
-
-export const SYNCED_KINDS: SyncedKind[] = [...RECORD_KINDS, 'profile'];
 
 const START_TIME_MS = Date.parse('2027-03-01T00:00:00Z');
 const CLOCK_OFFSETS_MS = [0, 0, 0, MS_PER_MINUTE, -MS_PER_MINUTE, MS_PER_DAY, -365 * MS_PER_DAY];
@@ -36,14 +34,9 @@ export async function runSimulation(seed: number, operationCount: number) {
       await runOperation();
   });
 
-  async function addPhone(): Promise<Phone> {
-    const phone = await createPhone({
-      email,
-      connection,
-      shouldKillApp: () => faults.drawFault('appKill'),
-    });
-    await phone.runSync();
-    return phone;
+  function addPhone(): Promise<Phone> {
+    const shouldKillApp = () => faults.drawFault('appKill');
+    return createSyncedPhone({ email, connection, shouldKillApp });
   }
 
   function writeRecord(phone: Phone): Promise<void> {

@@ -9,6 +9,7 @@ import { createMemorySqliteDriver } from '@test/memory-sqlite-driver';
 import { openNodeDatabase } from '@test/node-database';
 
 import { PASSWORD } from '../support/accounts';
+import { getApiUrl } from '../support/scratch-server';
 
 /** The state that a restart discards. */
 interface AppProcess {
@@ -20,13 +21,17 @@ interface AppProcess {
 
 interface PhoneOptions {
   email: string;
-  connection: ApiConnection;
+  connection?: ApiConnection;
   /** Called before each SQL statement. If it returns true, the app is killed at that point. */
-  shouldKillApp: () => boolean;
+  shouldKillApp?: () => boolean;
 }
 
-/** Signs in on a new phone that runs the app's own database, API client and sync code. */
-export async function createPhone({ email, connection, shouldKillApp }: PhoneOptions) {
+/** Signs in and syncs a new phone that runs the app's own database, API client and sync code. */
+export async function createSyncedPhone({
+  email,
+  connection = { apiUrl: getApiUrl(), fetch },
+  shouldKillApp = () => false,
+}: PhoneOptions) {
   const secureStorage = createMemorySecureStorage();
   const driver = createMemorySqliteDriver();
   const sqlite = await driver.openConnection('phone.db');
@@ -93,7 +98,8 @@ export async function createPhone({ email, connection, shouldKillApp }: PhoneOpt
       }
     });
 
+  await runSync();
   return { db, clockOffsetMs: 0, isOnline: true, runTask, runSync };
 }
 
-export type Phone = Awaited<ReturnType<typeof createPhone>>;
+export type Phone = Awaited<ReturnType<typeof createSyncedPhone>>;

@@ -3,25 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect, test } from '@playwright/test';
 
-import type { Database } from '@/db/connection';
 import { syncQueue } from '@/db/schema/device-state';
-import { syncedTables } from '@/db/synced-records';
 
-import { runSimulation, SYNCED_KINDS } from './run-simulation';
-import { getRecordKey, type Row } from './write-log';
+import { runSimulation } from './run-simulation';
+import { readRecordsByKey, type Row } from './write-log';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 1000);
 const TIMEOUT_PER_OPERATION_MS = 50;
-
-async function readRecordsByKey(db: Database): Promise<Record<string, Row>> {
-  const recordsByKey: Record<string, Row> = {};
-  for (const kind of SYNCED_KINDS) {
-    const rows = await db.select().from(syncedTables[kind].table);
-    for (const row of rows) recordsByKey[getRecordKey(kind, row)] = row;
-  }
-  return recordsByKey;
-}
 
 function hasFields(row: Row, expectedFields: Row): boolean {
   return isDeepStrictEqual(row, { ...row, ...expectedFields });

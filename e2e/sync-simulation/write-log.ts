@@ -1,7 +1,10 @@
 // States the merge rules independently of the SQL in the app and the server.
-import type { SyncedKind } from '@/db/synced-records';
+import { z } from 'zod';
 
-import { EXAM_STATUSES } from './random-records';
+import type { Database } from '@/db/connection';
+import { type SyncedKind, syncedTables } from '@/db/synced-records';
+
+import { EXAM_STATUSES, SYNCED_KINDS } from './random-records';
 
 export type Row = Record<string, unknown>;
 
@@ -9,11 +12,27 @@ const KEY_FIELDS: Partial<Record<SyncedKind, string>> = {
   notes: 'questionId',
   bookmarks: 'questionId',
   milestones: 'code',
-  profile: 'userId',
 };
 
-export function getRecordKey(kind: SyncedKind, record: Row): string {
-  return kind === 'streaks' ? kind : `${kind}/${record[KEY_FIELDS[kind] ?? 'id']}`;
+const fieldTimestampsSchema = z.record(z.string(), z.string());
+
+/** Returns the parts of `record` that merge independently: each field of a profile, or the whole. */
+function splitRecord(kind: SyncedKind, record: Row): [key: string, part: Row][] {
+  if (kind === 'profile') {
+    return Object.entries(fieldTimestampsSchema.parse(record.fieldTimestamps)).map(
+      ([field, updatedAt]) => [`profile/${field}`, { value: record[field], updatedAt }],
+    );
+  }
+  return [[kind === 'streaks' ? kind : `${kind}/${record[KEY_FIELDS[kind] ?? 'id']}`, record]];
+}
+
+export async function readRecordsByKey(db: Database): Promise<Record<string, Row>> {
+  const entries: [string, Row][] = [];
+  for (const kind of SYNCED_KINDS) {
+    const rows = await db.select().from(syncedTables[kind].table);
+    entries.push(...rows.flatMap((row) => splitRecord(kind, row)));
+  }
+  return Object.fromEntries(entries);
 }
 
 /** Returns a string that sorts by exam status, then by `updatedAt`. */
@@ -26,13 +45,14 @@ export function createWriteLog() {
   const winnersByKey = new Map<string, Row[]>();
 
   function logWrite(kind: SyncedKind, record: Row): void {
-    const key = getRecordKey(kind, record);
-    const versions = [...(winnersByKey.get(key) ?? []), record];
-    const maxPrecedence = versions.map(getPrecedence).sort().at(-1);
-    winnersByKey.set(
-      key,
-      versions.filter((version) => getPrecedence(version) === maxPrecedence),
-    );
+    for (const [key, part] of splitRecord(kind, record)) {
+      const versions = [...(winnersByKey.get(key) ?? []), part];
+      const maxPrecedence = versions.map(getPrecedence).sort().at(-1);
+      winnersByKey.set(
+        key,
+        versions.filter((version) => getPrecedence(version) === maxPrecedence),
+      );
+    }
   }
 
   return { winnersByKey, logWrite };

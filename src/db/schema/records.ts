@@ -4,6 +4,7 @@ import type {
   AnswerSource,
   ExamSession,
   FlashcardReview,
+  Profile,
   QuestionReport,
   Track,
 } from '@/api/types';
@@ -26,6 +27,7 @@ export const profiles = sqliteTable('profiles', {
   timezone: text().notNull(),
   onboardedAt: text(),
   updatedAt: text().notNull(),
+  fieldTimestamps: createJsonColumn<Profile['fieldTimestamps']>().notNull().default({}),
 });
 
 export const answers = sqliteTable(

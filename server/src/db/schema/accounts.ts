@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { isoTimestamp } from '../columns.ts';
 import { planEnum, trackEnum } from './enums.ts';
@@ -74,6 +84,7 @@ export const profiles = pgTable('profiles', {
   updatedAt: isoTimestamp()
     .notNull()
     .default(sql`'epoch'`),
+  fieldTimestamps: jsonb().$type<Record<string, string>>().notNull().default({}),
 });
 
 export const entitlements = pgTable('entitlements', {

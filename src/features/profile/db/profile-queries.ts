@@ -2,9 +2,8 @@ import type { Profile } from '@/api/types';
 import type { Database } from '@/db/connection';
 import { profiles } from '@/db/schema/records';
 import { saveRecord } from '@/db/synced-records';
-import { getNextTimestamp } from '@/lib/dates';
 
-export type ProfileChanges = Partial<Omit<Profile, 'userId' | 'email' | 'updatedAt'>>;
+import { applyProfileChanges, type ProfileChanges } from '../utils/profile-changes';
 
 /** Returns null until the first sync has brought the profile. */
 export async function readProfile(db: Database): Promise<Profile | null> {
@@ -16,10 +15,7 @@ export async function updateProfile(tx: Database, changes: ProfileChanges): Prom
   const profile = await readProfile(tx);
   if (!profile) throw new Error('updateProfile was called before the profile was downloaded.');
 
-  await saveRecord(tx, 'profile', {
-    ...profile,
-    ...changes,
-    timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    updatedAt: getNextTimestamp(new Date(), profile.updatedAt),
-  });
+  const timezone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const editedProfile = applyProfileChanges(profile, { ...changes, timezone }, new Date());
+  await saveRecord(tx, 'profile', editedProfile);
 }

@@ -6,8 +6,9 @@ import { useState } from 'react';
 import { Section } from '@/components/layout/Section';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { type ProfileChanges, updateProfile } from '@/features/profile/db/profile-queries';
+import { updateProfile } from '@/features/profile/db/profile-queries';
 import { useProfile } from '@/features/profile/hooks/use-profile';
+import type { ProfileChanges } from '@/features/profile/utils/profile-changes';
 import { useExclusiveMutate } from '@/lib/use-exclusive-mutate';
 import { useLocalMutation } from '@/store/local-data-hooks';
 

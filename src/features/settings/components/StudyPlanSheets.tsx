@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { DailyGoalField } from '@/features/profile/components/DailyGoalField';
 import { ExamDatePicker } from '@/features/profile/components/ExamDatePicker';
 import { TrackPicker } from '@/features/profile/components/TrackPicker';
-import type { ProfileChanges } from '@/features/profile/db/profile-queries';
 import { parseDailyGoal } from '@/features/profile/utils/daily-goal';
+import type { ProfileChanges } from '@/features/profile/utils/profile-changes';
 
 interface StudyPlanSheetProps {
   profile: Profile;

@@ -1,32 +1,10 @@
 import { getResponseData } from '@/api/api-error';
 import type { ApiClient } from '@/api/client';
 import type { Database } from '@/db/connection';
-import { mergeServerRecords } from '@/db/synced-records';
 
+import { syncProfile } from './sync-profile';
 import { applyRecordPage, readPulledRevision } from '../db/record-pages';
-import {
-  deleteQueueEntries,
-  markEntryRejected,
-  readQueuedProfile,
-  readQueuePage,
-} from '../db/sync-queue';
-
-async function pullProfile(db: Database, api: ApiClient): Promise<void> {
-  await mergeServerRecords(db, 'profile', [getResponseData(await api.GET('/profile'))]);
-}
-
-async function syncProfile(db: Database, api: ApiClient): Promise<void> {
-  const queued = await readQueuedProfile(db);
-  if (!queued) return pullProfile(db, api);
-
-  const result = await api.PUT('/profile', { body: queued.profile });
-  if (result.error?.code === 'invalid_request') {
-    await markEntryRejected(db, queued.entryId, result.error.message);
-    return pullProfile(db, api);
-  }
-  await mergeServerRecords(db, 'profile', [getResponseData(result)]);
-  await deleteQueueEntries(db, [queued.entryId]);
-}
+import { deleteQueueEntries, markEntryRejected, readQueuePage } from '../db/sync-queue';
 
 /** Pushes one page, and returns the id of its last entry, or undefined if the queue has no more. */
 async function pushPage(db: Database, api: ApiClient, afterEntryId: number) {

@@ -44,7 +44,7 @@ export function readQueuePage(db: Database, afterEntryId: number) {
 
 export async function readQueuedProfile(db: Database) {
   const [queuedProfile] = await db
-    .select({ entryId: syncQueue.id, profile: profiles })
+    .select({ entryId: syncQueue.id, rejection: syncQueue.rejection, profile: profiles })
     .from(syncQueue)
     .innerJoin(profiles, eq(profiles.userId, syncQueue.recordKey))
     .where(eq(syncQueue.kind, 'profile'));

@@ -1,0 +1,1 @@
+ALTER TABLE "profiles" ADD COLUMN "field_timestamps" jsonb DEFAULT '{}'::jsonb NOT NULL;

@@ -1,0 +1,26 @@
+-- One row for each table of user_version 1, one statement a line.
+insert into profiles values ('00000000-0000-4000-8000-000000000001', 'student@example.com', 'canadian', '2027-06-15', 35, '18:30', 1, 'America/Toronto', '2027-03-01T15:00:00.000Z', '2027-03-02T15:00:00.000Z');
+insert into answers values ('answer-1', 'question-1', 1, 2, 1, null, 'practice', '2027-03-01T15:00:00.000Z', '2027-03-01');
+insert into notes values ('question-1', 'note-1', '"PaO₂ 🫁"', '2027-03-01T15:00:00.000Z', null);
+insert into bookmarks values ('question-1', '2027-03-01T15:00:00.000Z', '2027-03-01T15:00:00.000Z', null);
+insert into exam_sessions values ('exam-1', 'inProgress', 'canadian', 1, 0, 0, null, '2027-03-01T15:00:00.000Z', null, null, '2027-03-01T15:00:00.000Z', '{"cognitiveLevels":[],"settings":[]}', '["question-1"]', '{}', '["question-1"]', '["III"]');
+insert into scenario_attempts values ('attempt-1', 'asthma', '[1,0]', 3, '2027-03-01T15:00:00.000Z');
+insert into flashcard_reviews values ('review-1', 'apgar', 'knew', '2027-03-01T15:00:00.000Z');
+insert into streaks values ('singleton', 1, 4, '2027-03-01', '2027-03-01T15:00:00.000Z');
+insert into milestones values ('first-exam', '2027-03-01T15:00:00.000Z');
+insert into question_reports values ('report-1', 'question-1', 1, 'typo', '"A comment"', '2027-03-01T15:00:00.000Z');
+insert into sync_queue values (7, 'profile', '00000000-0000-4000-8000-000000000001', null);
+insert into record_cursors values ('singleton', 12);
+insert into content_cursors values ('singleton', 3822, 1);
+insert into entitlements values ('singleton', 1, 'lifetime', null, '2027-03-01T15:00:00.000Z');
+insert into practice_sessions values ('session-1', 'Quick 10', 'quick10', null, '["question-1"]', '[]', 0, 0);
+insert into started_exams values ('exam-1');
+insert into daily_challenges values ('2027-03-01', 1, '["question-1"]');
+insert into scenario_drafts values ('asthma', 1, '[1]');
+insert into modules values ('oxygen-therapy', 'Oxygen Therapy', 1, 0);
+insert into questions values ('question-1', 'oxygen-therapy', 'examReady', 'apply', 'floor', 'III', '["canadian"]', 1, 0);
+insert into question_texts values ('question-1', 'Which flow?', 'which flow?');
+insert into question_bodies values ('question-1', 1, 1, 2, '["1","2","4","6"]', '[]', 'A rationale', '[]', null, null);
+insert into scenarios values ('asthma', 'Asthma', 'ED', 0, 0, 1, 'A case', '[]');
+insert into flashcards values ('apgar', 'oxygen-therapy', 0, 'Front', 'Back');
+insert into reference_cards values ('devices', 'library', 'Devices', 'General', 0, 'A summary', 'A body');

@@ -1,0 +1,1 @@
+ALTER TABLE `profiles` ADD `field_timestamps` text DEFAULT '{}' NOT NULL;

@@ -1,6 +1,6 @@
 import { captureScreen } from './capture-screen';
-import { fillCredentials } from '../support/account-actions';
-import { generateEmail } from '../support/accounts';
+import { fillCredentials, signIn } from '../support/account-actions';
+import { createAccount, generateEmail } from '../support/accounts';
 import { setServerReachable } from '../support/device-conditions';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
@@ -15,6 +15,10 @@ test('sign-in', async ({ page }) => {
   await setServerReachable(page, false);
   await getButton(page, 'Sign in').click();
   await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('unknown link', async ({ page }) => {
+  await signIn(page, await createAccount());
   await page.goto('/unknown');
   await getButton(page, 'Go to Home').waitFor();
   await captureScreen(page, 'not-found');

@@ -43,12 +43,11 @@ function AccountNavigator() {
     <>
       <Stack screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Protected guard={isOnboarded}>
-          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(onboarded)" />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <ExamMonitor />
       <ProgressMonitor />

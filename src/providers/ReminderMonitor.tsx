@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { usePermissionRefresh } from '@/features/reminders/hooks/use-notification-permission';
@@ -12,11 +12,19 @@ function openHome(): void {
 
 export function ReminderMonitor() {
   const { notifications } = useRuntime().services;
+  const navigation = useNavigation();
   usePermissionRefresh();
   useReminderSchedule();
 
   // A tap that launches the app needs no handling, because a launch starts on Home.
-  useEffect(() => notifications.startListening(openHome), [notifications]);
+  useEffect(
+    () =>
+      notifications.startListening(() => {
+        // While a magic link's screen covers the account, navigating would mount the tabs twice.
+        if (navigation.isFocused()) openHome();
+      }),
+    [notifications, navigation],
+  );
 
   return null;
 }

@@ -1,0 +1,1 @@
+export { OnboardedLayout as default } from '@/providers/OnboardedLayout';

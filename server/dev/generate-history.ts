@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import dayjs, { type Dayjs } from 'dayjs';
+
 import type { questions } from '../src/db/schema/content.ts';
 import type { RecordPage } from '../src/features/sync/schemas.ts';
 
@@ -19,25 +21,14 @@ const EXAM_LENGTH = 30;
 const BOOKMARK_COUNT = 6;
 const STUDY_HOUR = 12;
 
-export function addDays(date: Date, dayCount: number): Date {
-  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayCount);
-}
-
-/** Formats `date` as YYYY-MM-DD in this machine's time zone. */
-export function formatLocalDate(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
-}
-
-function getStudyTimestamp(date: Date, minuteOffset: number): string {
-  return new Date(new Date(date).setHours(STUDY_HOUR, minuteOffset)).toISOString();
+function getStudyTimestamp(date: Dayjs, minuteOffset: number): string {
+  return date.startOf('day').hour(STUDY_HOUR).minute(minuteOffset).toISOString();
 }
 
 interface StudySession {
   id: string;
   source: 'practice' | 'exam';
-  date: Date;
+  date: Dayjs;
   questions: Question[];
   correctCount: number;
 }
@@ -52,7 +43,7 @@ function planSessions(bank: Question[], now: Date): StudySession[] {
     return {
       id: randomUUID(),
       source: isExam ? 'exam' : 'practice',
-      date: addDays(now, dayIndex - DAILY_PERCENTS.length),
+      date: dayjs(now).add(dayIndex - DAILY_PERCENTS.length, 'day'),
       questions: sessionQuestions,
       correctCount: Math.round((sessionQuestions.length * percent) / 100),
     };
@@ -71,7 +62,7 @@ function buildAnswers(session: StudySession): Answer[] {
       sessionId: session.id,
       source: session.source,
       answeredAt: getStudyTimestamp(session.date, index),
-      localDate: formatLocalDate(session.date),
+      localDate: session.date.format('YYYY-MM-DD'),
     };
   });
 }

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { and, arrayContains, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../src/db/connection.ts';
@@ -6,7 +7,7 @@ import { questions } from '../src/db/schema/content.ts';
 import { createUser, hashPassword } from '../src/features/auth/users.ts';
 import { grantEntitlement } from '../src/features/entitlement/entitlements.ts';
 import { pushRecords } from '../src/features/sync/push-records.ts';
-import { addDays, formatLocalDate, generateHistory, HISTORY_TRACK } from './generate-history.ts';
+import { generateHistory, HISTORY_TRACK } from './generate-history.ts';
 
 const FREE_EMAIL = 'free@example.com';
 const PAID_EMAIL = 'paid@example.com';
@@ -26,7 +27,7 @@ async function seedPaidAccount(tx: Database, userId: string, now: Date): Promise
     .update(profiles)
     .set({
       track: HISTORY_TRACK,
-      examDate: formatLocalDate(addDays(now, DAYS_UNTIL_EXAM)),
+      examDate: dayjs(now).add(DAYS_UNTIL_EXAM, 'day').format('YYYY-MM-DD'),
       onboardedAt: timestamp,
       updatedAt: timestamp,
     })

@@ -61,28 +61,33 @@ describe.each(operations.filter(({ isPublic }) => !isPublic))('$operationId', (o
     expect(await operation.sendRequest(createClient(token))).toMatchObject(refusal);
   });
 
-  it.each([
-    ['a valid request', {}],
-    ['a request that names them', { userId: owner.userId }],
-  ])('neither reads nor changes the rows of another user in %s', async (_description, fields) => {
-    const { client } = await signInWithLink(generateEmail());
-    const { body, query } = operation.sampleInput;
-    const expectedRows = await findRowsContaining(db, [owner.userId]);
+  describe.each([
+    ['a valid request from another user', {}],
+    ['a request from another user that names the owner', { userId: owner.userId }],
+  ])('%s', (_description, fields) => {
+    async function sendAsOtherUser() {
+      const { client } = await signInWithLink(generateEmail());
+      const { body, query } = operation.sampleInput;
+      return operation.sendRequest(client, {
+        body: body && { ...body, ...fields },
+        query: { ...query, ...fields },
+      });
+    }
 
-    const response = await operation.sendRequest(client, {
-      body: body && { ...body, ...fields },
-      query: { ...query, ...fields },
+    it('reads none of the owner’s rows', async () => {
+      const ownerValues = [owner.userId, owner.email, 'Private note', 'cannula-flow', 'annual'];
+
+      const { text } = await sendAsOtherUser();
+
+      expect(ownerValues.filter((value) => text.includes(value))).toEqual([]);
     });
 
-    for (const ownerValue of [
-      owner.userId,
-      owner.email,
-      'Private note',
-      'cannula-flow',
-      'annual',
-    ]) {
-      expect(response.text).not.toContain(ownerValue);
-    }
-    expect(await findRowsContaining(db, [owner.userId])).toEqual(expectedRows);
+    it('changes none of the owner’s rows', async () => {
+      const expectedRows = await findRowsContaining(db, [owner.userId]);
+
+      await sendAsOtherUser();
+
+      expect(await findRowsContaining(db, [owner.userId])).toEqual(expectedRows);
+    });
   });
 });

@@ -1,10 +1,13 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { buildQuestionItem, importFiles } from './support/content-factories.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const { db, createFreeUser, createPaidUser } = await createTestServer();
-const TODAY_PATH = `/daily?date=${new Date().toISOString().slice(0, 10)}`;
+const TODAY_PATH = '/daily?date=2027-03-01';
+
+// February 30 is within the accepted distance of this date, so only the calendar check refuses it.
+vi.setSystemTime('2027-03-01T15:00:00Z');
 
 function buildItems(idPrefix: string, count: number, overrides: object) {
   return Array.from({ length: count }, (_, index) =>
@@ -35,10 +38,11 @@ it('gives two paid accounts the same questions, even on simultaneous first reque
     users.map(({ client }) => client.get(TODAY_PATH).expect(200)),
   );
 
+  expect(first?.body.questionIds).toHaveLength(5);
   expect(first?.body.questionIds).toEqual(second?.body.questionIds);
 });
 
-it.each(['2027-02-30', '2999-01-01', ''])('refuses the date %j', async (date) => {
+it.each(['2027-02-30', '2028-03-02', ''])('refuses the date %j', async (date) => {
   const { client } = await createFreeUser();
 
   expect((await client.get(`/daily?date=${date}`)).status).toBe(400);

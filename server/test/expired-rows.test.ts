@@ -20,13 +20,19 @@ describe('cleanup', () => {
     expect(await Promise.all(tables.map((table) => db.$count(table)))).toEqual([0, 0, 0, 0]);
   });
 
-  it('keeps current sessions and links', async () => {
+  it('keeps a current session', async () => {
     const { client } = await createFreeUser();
-    const code = await requestLinkCode(generateEmail());
 
     await deleteExpiredRows(db);
 
     expect((await client.get('/profile')).status).toBe(200);
+  });
+
+  it('keeps a current link', async () => {
+    const code = await requestLinkCode(generateEmail());
+
+    await deleteExpiredRows(db);
+
     expect((await publicClient.post('/auth/magic/verify').send({ code })).status).toBe(200);
   });
 });

@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { DEV_RATE_LIMITS } from '../dev/dev-environment.ts';
 import { createApp } from '../src/app.ts';
@@ -56,11 +56,16 @@ describe('sign-up', () => {
   it('is counted across server instances', async () => {
     await createForwardedClient(STUDENT_IP, { signupsPerIp: 1 }).signUp();
 
-    expect(await createForwardedClient(STUDENT_IP, { signupsPerIp: 1 }).signUp()).toMatchObject({
-      status: 429,
-      headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
-      body: { code: 'rate_limited' },
-    });
+    const response = await createForwardedClient(STUDENT_IP, { signupsPerIp: 1 }).signUp();
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+  });
+
+  it('is refused with a Retry-After header', async () => {
+    const client = createForwardedClient(STUDENT_IP, { signupsPerIp: 1 });
+    await client.signUp();
+
+    expect((await client.signUp()).headers['retry-after']).toMatch(/^\d+$/);
   });
 
   it('is admitted again after 15 minutes', async () => {
@@ -116,26 +121,43 @@ describe('login', () => {
     ]);
   });
 
-  it('limits guesses spread over many addresses, and leaves the magic link open', async () => {
-    const email = generateEmail();
+  describe('after a guess from another IP address uses up the limit of an email', () => {
+    const email = 'student@example.com';
     const student = createForwardedClient(STUDENT_IP, { loginsPerEmail: 1 });
-    await createForwardedClient(ATTACKER_IP, { loginsPerEmail: 1 }).logIn(email, 'guess');
 
-    expect((await student.logIn(email, 'guess')).status).toBe(429);
-    expect((await student.requestLink(email)).status).toBe(204);
+    beforeEach(async () => {
+      await createForwardedClient(ATTACKER_IP, { loginsPerEmail: 1 }).logIn(email, 'guess');
+    });
+
+    it('refuses the next guess', async () => {
+      expect((await student.logIn(email, 'guess')).status).toBe(429);
+    });
+
+    it('still sends a magic link', async () => {
+      expect((await student.requestLink(email)).status).toBe(204);
+    });
   });
 });
 
 describe('mail', () => {
-  it('sends one email address five links, which still work at the limit', async () => {
+  it('refuses the sixth link to one email address', async () => {
     const email = generateEmail();
     const attacker = createForwardedClient(ATTACKER_IP);
 
     const statuses = await collectStatuses(6, () => attacker.requestLink(email));
 
     expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
+  });
+
+  it('keeps a sent link valid after the limit is exceeded', async () => {
+    const email = generateEmail();
+    const attacker = createForwardedClient(ATTACKER_IP);
+    await collectStatuses(6, () => attacker.requestLink(email));
     const code = server.inbox.getLatestLink(email).searchParams.get('code');
-    await server.publicClient.post('/auth/magic/verify').send({ code }).expect(200);
+
+    const response = await server.publicClient.post('/auth/magic/verify').send({ code });
+
+    expect(response.status).toBe(200);
   });
 
   it('limits the links that one IP address sends', async () => {

@@ -21,18 +21,30 @@ async function signIn(email: string) {
   return createClient(body.accessToken);
 }
 
-it('seeds a free account with no answers', async () => {
+it.each([
+  ['free@example.com', false],
+  ['paid@example.com', true],
+])('gives %s full access: %s', async (email, expected) => {
+  const client = await signIn(email);
+
+  expect((await client.get('/entitlement')).body.active).toBe(expected);
+});
+
+it('gives the free account no answers', async () => {
   const client = await signIn('free@example.com');
 
-  expect((await client.get('/entitlement')).body.active).toBe(false);
   expect((await client.get('/sync?since=0')).body.answers).toEqual([]);
 });
 
-it('seeds a paid account with an exam date and a submitted exam', async () => {
+it('gives the paid account an exam date six weeks ahead', async () => {
   const client = await signIn('paid@example.com');
 
-  expect((await client.get('/entitlement')).body.active).toBe(true);
   expect((await client.get('/profile')).body.examDate).toBe('2027-05-12');
+});
+
+it('gives the paid account a submitted exam', async () => {
+  const client = await signIn('paid@example.com');
+
   expect((await client.get('/sync?since=0')).body.examSessions).toMatchObject([
     { status: 'submitted', scorePct: 70 },
   ]);

@@ -1,14 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '@/api/schema';
-import type { Answer, ContentUpdate, ExamSession, Note, Profile, RecordPage } from '@/api/types';
+import type {
+  Answer,
+  Bookmark,
+  ContentUpdate,
+  ExamSession,
+  Note,
+  Profile,
+  RecordPage,
+} from '@/api/types';
 
 type Schemas = components['schemas'];
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const SESSION = { userId: USER_ID, accessToken: 'access-1', refreshToken: 'refresh-1' };
 
-const TIMESTAMP = '2027-03-01T15:00:00.000Z';
+export const TIMESTAMP = '2027-03-01T15:00:00.000Z';
+export const LATER_TIMESTAMP = '2027-03-02T15:00:00.000Z';
+
+/** The labels of two options of `buildQuestion`. */
+export const CORRECT_OPTION = 'B. 2 L/min';
+export const INCORRECT_OPTION = 'C. 4 L/min';
 
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
@@ -59,7 +72,7 @@ export function buildQuestionPreview(
   };
 }
 
-/** A free question whose key is "B. 2 L/min". */
+/** A free question whose key is `CORRECT_OPTION`. */
 export function buildQuestion(overrides: Partial<Schemas['Question']> = {}): Schemas['Question'] {
   return {
     ...buildQuestionPreview(),
@@ -86,6 +99,23 @@ export function buildQuestions(
   return Array.from({ length: count }, (_, index) =>
     buildQuestion({ id: `${idPrefix}-${index + 1}`, ...overrides }),
   );
+}
+
+export function buildReferenceCard(
+  overrides: Partial<Schemas['ReferenceCard']> = {},
+): Schemas['ReferenceCard'] {
+  return {
+    id: 'oxygen-devices',
+    version: 1,
+    isRetired: false,
+    isLocked: false,
+    kind: 'library',
+    title: 'Oxygen devices',
+    category: 'Oxygen and equipment',
+    summary: 'Flows and fractions.',
+    body: 'A cannula gives a variable FiO₂.',
+    ...overrides,
+  };
 }
 
 export function buildContentUpdate(overrides: Partial<ContentUpdate> = {}): ContentUpdate {
@@ -124,6 +154,16 @@ export function buildNote(overrides: Partial<Note> = {}): Note {
     id: randomUUID(),
     questionId: 'question-1',
     text: 'A note',
+    updatedAt: TIMESTAMP,
+    deletedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
+  return {
+    questionId: 'question-1',
+    createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     deletedAt: null,
     ...overrides,

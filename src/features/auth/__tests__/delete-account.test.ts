@@ -24,13 +24,28 @@ it('warns about store subscriptions before it deletes anything', async () => {
   expect(requests.map(({ route }) => route)).not.toContain('DELETE /account');
 });
 
-it('deletes the local database and returns to Welcome', async () => {
-  const { hasLocalData } = await openDeletionSheet({ 'DELETE /account': () => ({}) });
+it('confirms the deletion on Welcome', async () => {
+  await openDeletionSheet({ 'DELETE /account': () => ({}) });
 
   await pressButton('Delete forever');
 
   expect(screen.getByText('Your account and its data are deleted.')).toBeOnTheScreen();
+});
+
+it('deletes the local database', async () => {
+  const { hasLocalData } = await openDeletionSheet({ 'DELETE /account': () => ({}) });
+
+  await pressButton('Delete forever');
+
   expect(await hasLocalData()).toBe(false);
+});
+
+it('says so when the server is unreachable', async () => {
+  await openDeletionSheet();
+
+  await pressButton('Delete forever');
+
+  expect(screen.getByText(/^We can’t reach Eupnea. Check your connection/)).toBeOnTheScreen();
 });
 
 it('keeps the local database when the server is unreachable', async () => {
@@ -38,7 +53,6 @@ it('keeps the local database when the server is unreachable', async () => {
 
   await pressButton('Delete forever');
 
-  expect(screen.getByText(/^We can’t reach Eupnea. Check your connection/)).toBeOnTheScreen();
   expect(await hasLocalData()).toBe(true);
 });
 
@@ -54,8 +68,8 @@ it('finishes on a retry when the first response was lost', async () => {
   expect(await hasLocalData()).toBe(false);
 });
 
-it('asks for sign-in and keeps the local database when the session was revoked', async () => {
-  const { hasLocalData } = await openDeletionSheet({
+it('asks for sign-in when the session was revoked', async () => {
+  await openDeletionSheet({
     'DELETE /account': refuseToken,
     'POST /auth/refresh': refuseToken,
   });
@@ -63,5 +77,15 @@ it('asks for sign-in and keeps the local database when the session was revoked',
   await pressButton('Delete forever');
 
   expect(screen.getByText(/^Please sign in again/)).toBeOnTheScreen();
+});
+
+it('keeps the local database when the session was revoked', async () => {
+  const { hasLocalData } = await openDeletionSheet({
+    'DELETE /account': refuseToken,
+    'POST /auth/refresh': refuseToken,
+  });
+
+  await pressButton('Delete forever');
+
   expect(await hasLocalData()).toBe(true);
 });

@@ -39,11 +39,22 @@ async function openDeepLink(path: string): Promise<void> {
 }
 
 describe('requesting a link', () => {
-  it('sends a normalized email, and sends it again on request', async () => {
+  async function requestLink(email: string) {
     const { requests } = await renderApp({ isSignedIn: false, api });
     await pressButton('Email me a sign-in link');
-    await fillField('Email', ' Student@Example.com');
+    await fillField('Email', email);
     await pressButton('Send link');
+    return requests;
+  }
+
+  it('sends a normalized email', async () => {
+    const requests = await requestLink(' Student@Example.com');
+
+    expect(requests).toMatchObject([{ body: { email: 'student@example.com' } }]);
+  });
+
+  it('repeats the request on Resend link', async () => {
+    const requests = await requestLink('student@example.com');
 
     await pressButton('Resend link');
 
@@ -75,10 +86,15 @@ describe('requesting a link', () => {
 });
 
 describe('a link opened while signed out', () => {
-  it('signs in from a cold start, using the code once', async () => {
-    const { requests } = await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api });
+  it('signs in from a cold start', async () => {
+    await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api });
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('uses the code once', async () => {
+    const { requests } = await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api });
+
     expect(filterRequests(requests, 'POST /auth/magic/verify')).toMatchObject([
       { body: { code: 'code-1' } },
     ]);
@@ -134,7 +150,7 @@ describe('a link opened while signed out', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
-  it('says that the earlier password was cleared, and offers to set one', async () => {
+  it('says that the earlier password was cleared', async () => {
     await renderApp({
       url: SIGN_IN_LINK,
       isSignedIn: false,
@@ -142,6 +158,15 @@ describe('a link opened while signed out', () => {
     });
 
     expect(screen.getByText(/we cleared the earlier password/)).toBeOnTheScreen();
+  });
+
+  it('offers to replace a cleared password', async () => {
+    await renderApp({
+      url: SIGN_IN_LINK,
+      isSignedIn: false,
+      api: { 'POST /auth/magic/verify': () => ({ ...LINK_SESSION, isPasswordCleared: true }) },
+    });
+
     expect(screen.getByLabelText('New password')).toBeOnTheScreen();
   });
 });
@@ -165,14 +190,22 @@ describe('a link for another account', () => {
     expect(filterRequests(requests, 'POST /auth/magic/verify')).toEqual([]);
   });
 
-  it('switches after confirmation, and revokes the previous session', async () => {
-    const { requests } = await renderApp({ url: '/about', api: otherAccountApi });
+  it('switches accounts after confirmation', async () => {
+    await renderApp({ url: '/about', api: otherAccountApi });
     await openDeepLink(SIGN_IN_LINK);
 
     await pressButton('Switch accounts');
 
     await pressControl('tab', 'Profile');
     expect(screen.getByText('other@example.com')).toBeOnTheScreen();
+  });
+
+  it('revokes the previous session on a switch', async () => {
+    const { requests } = await renderApp({ url: '/about', api: otherAccountApi });
+    await openDeepLink(SIGN_IN_LINK);
+
+    await pressButton('Switch accounts');
+
     expect(filterRequests(requests, 'POST /auth/logout')).toMatchObject([
       { body: { refreshToken: 'refresh-1' } },
     ]);
@@ -196,6 +229,15 @@ describe('changing the password', () => {
     expect(filterRequests(requests, 'PUT /account/password')).toMatchObject([
       { authorization: 'Bearer link-access', body: { password: 'a new password' } },
     ]);
+  });
+
+  it('opens Home after saving', async () => {
+    await renderApp({ url: '/profile', api });
+    await pressButton('Change password');
+    await pressButton('Send link');
+
+    await submitNewPassword();
+
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
@@ -210,13 +252,20 @@ describe('changing the password', () => {
   });
 
   it('offers a new link when the token expired before saving', async () => {
-    const { services } = await renderApp({ api: { ...api, 'PUT /account/password': refuseToken } });
-    const openConnection = jest.spyOn(services.sqlite, 'openConnection');
+    await renderApp({ api: { ...api, 'PUT /account/password': refuseToken } });
     await submitNewPassword();
 
     await pressButton('Get a new link');
 
     expect(screen.getByRole('button', { name: 'Send link' })).toBeOnTheScreen();
+  });
+
+  it('does not reopen the database for a link to the same account', async () => {
+    const { services } = await renderApp({ api });
+    const openConnection = jest.spyOn(services.sqlite, 'openConnection');
+
+    await submitNewPassword();
+
     expect(openConnection).not.toHaveBeenCalled();
   });
 });

@@ -18,10 +18,16 @@ it('sends a signed-out deep link to Welcome', async () => {
   expect(screen.getByRole('button', { name: 'Create a free account' })).toBeOnTheScreen();
 });
 
-it('normalizes the email and leaves the password as typed', async () => {
+it('normalizes the email', async () => {
   const { requests } = await submitSignIn({}, '  Student@Example.COM ');
 
-  expect(requests[0]?.body).toEqual({ email: 'student@example.com', password: ' secret word ' });
+  expect(requests[0]?.body).toMatchObject({ email: 'student@example.com' });
+});
+
+it('sends the password as typed', async () => {
+  const { requests } = await submitSignIn({});
+
+  expect(requests[0]?.body).toMatchObject({ password: ' secret word ' });
 });
 
 it('stays signed in after a relaunch', async () => {

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { BillingResult, Plan } from '@/services/billing';
 import { createServerBilling } from '@/services/server-billing';
 import { buildContentUpdate, buildQuestion } from '@test/factories';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, pressButtonTwice, renderApp } from '@test/render-app';
 
 const PLANS: Plan[] = [
   { id: 'monthly', price: 14.99, currencyCode: 'USD' },
@@ -60,11 +60,8 @@ it('offers a retry after a failed purchase', async () => {
 
 it('buys once on a double tap', async () => {
   const purchase = await renderPaywall(ACTIVE_RESULT);
-  const button = screen.getByRole('button', { name: 'Unlock full access' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTime();
+  await pressButtonTwice('Unlock full access');
 
   expect(purchase.mock.calls).toEqual([['quarterly']]);
 });
@@ -77,7 +74,7 @@ it('says so when the download after a purchase fails', async () => {
   expect(screen.getByText(/^The download didn’t finish/)).toBeOnTheScreen();
 });
 
-it('meets a deep link to a locked module', async () => {
+it('opens for a deep link to a locked module', async () => {
   await renderApp(LOCKED_MODULE);
 
   expect(screen.getByText('Everything you need for exam day')).toBeOnTheScreen();

@@ -26,8 +26,8 @@ it.each(CASE_LABELS)('has a case at every PaCO₂ in the range of %s', (label) =
 
 it.each(['acidosis', 'alkalosis'])(
   'has at least 20 distinct cases of fully compensated metabolic %s',
-  (process) => {
-    const keys = generateCases(300, `Fully compensated metabolic ${process}`).map(
+  (disorder) => {
+    const keys = generateCases(300, `Fully compensated metabolic ${disorder}`).map(
       (gas) => `${gas.paco2MmHg}/${gas.hco3MeqPerL}`,
     );
 

@@ -14,7 +14,7 @@ it.each([
   ['stays paid', true, true, ['since=5']],
   ['gains access', false, true, ['since=5', 'since=0']],
 ])(
-  'requests the right versions when the account %s',
+  'downloads from version 0 only on gaining access: an account that %s',
   async (_name, hadAccess, hasAccess, expectedQueries) => {
     const db = await createTestDatabase({ content: { version: 5, hasFullAccess: hadAccess } });
     const connection = createStubConnection({

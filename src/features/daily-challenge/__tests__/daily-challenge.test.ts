@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAnswer, buildContentUpdate, buildQuestions } from '@test/factories';
+import { buildAnswer, buildContentUpdate, buildQuestions, CORRECT_OPTION } from '@test/factories';
 import { advanceTime, pressButton, renderApp, type RenderAppOptions } from '@test/render-app';
 import type { StubHandlers } from '@test/stub-api';
 
-const CORRECT_OPTION = 'B. 2 L/min';
 const CHALLENGE_ROW = /^Daily Challenge/;
 
 function createHandlers(): StubHandlers {
@@ -50,10 +49,16 @@ it('resumes at the first question that another device left unanswered', async ()
   expect(screen.getByRole('heading', { name: '2 of 2' })).toBeOnTheScreen();
 });
 
-it('shows the score of a finished challenge, and opens its results', async () => {
+it('shows the score of a finished challenge', async () => {
   await renderAfterPull([true, false]);
 
-  await pressButton(/1 of 2 correct/);
+  expect(screen.getByRole('button', { name: CHALLENGE_ROW })).toHaveTextContent(/1 of 2 correct/);
+});
+
+it('opens the results of a finished challenge', async () => {
+  await renderAfterPull([true, false]);
+
+  await pressButton(CHALLENGE_ROW);
 
   expect(screen.getByLabelText('Score: 50%')).toBeOnTheScreen();
 });

@@ -6,8 +6,6 @@ export const EXAM_URL = `/exams/${EXAM_ID}`;
 export const STARTED_AT = '2027-03-10T09:00:00.000Z';
 export const ENDS_AT = '2027-03-10T09:36:00.000Z';
 
-export const CORRECT_OPTION = 'B. 2 L/min';
-export const INCORRECT_OPTION = 'C. 4 L/min';
 export const QUESTIONS = buildQuestions(4, { isFree: false });
 
 /** A timed exam in progress, on `QUESTIONS`. */

@@ -8,7 +8,7 @@ import { ErrorResponse, type StubHandlers } from '@test/stub-api';
 import { buildExam, buildExamAnswers, buildExamSeed, ENDS_AT, EXAM_ID } from './exam-fixtures';
 import { readExamSession } from '../db/exam-queries';
 
-const IN_PROGRESS = { startedExamId: EXAM_ID, ...buildExamSeed({}, [true]), url: '/tools' };
+const IN_PROGRESS_OPTIONS = { startedExamId: EXAM_ID, ...buildExamSeed({}, [true]), url: '/tools' };
 
 /** Serves each of `pages` as one revision, and fails on reaching a null one. */
 function stubServer(pages: (Partial<RecordPage> | null)[]): StubHandlers {
@@ -27,13 +27,13 @@ function stubServer(pages: (Partial<RecordPage> | null)[]): StubHandlers {
 
 describe('expiry', () => {
   it('is noticed at launch, without a server', async () => {
-    const { db } = await renderApp({ ...IN_PROGRESS, now: ENDS_AT });
+    const { db } = await renderApp({ ...IN_PROGRESS_OPTIONS, now: ENDS_AT });
 
     expect(await readExamSession(db, EXAM_ID)).toMatchObject({ status: 'expired', scorePct: 25 });
   });
 
   it('is noticed on another screen, which offers the results', async () => {
-    await renderApp(IN_PROGRESS);
+    await renderApp(IN_PROGRESS_OPTIONS);
     jest.setSystemTime(new Date(ENDS_AT));
     await advanceTime(15_000);
 
@@ -44,7 +44,11 @@ describe('expiry', () => {
 
   it('is rescored once the answers from another phone can be pulled', async () => {
     const pages: (Partial<RecordPage> | null)[] = [{}, null];
-    const { db } = await renderApp({ ...IN_PROGRESS, now: ENDS_AT, api: stubServer(pages) });
+    const { db } = await renderApp({
+      ...IN_PROGRESS_OPTIONS,
+      now: ENDS_AT,
+      api: stubServer(pages),
+    });
 
     pages[1] = { answers: buildExamAnswers([true, true, true]) };
     await advanceTime(10_000);
@@ -55,7 +59,7 @@ describe('expiry', () => {
   it('is not announced for an exam that another phone submitted in time', async () => {
     const api = stubServer([{ examSessions: [buildExam({ status: 'submitted', scorePct: 25 })] }]);
 
-    await renderApp({ ...IN_PROGRESS, now: ENDS_AT, api });
+    await renderApp({ ...IN_PROGRESS_OPTIONS, now: ENDS_AT, api });
 
     expect(screen.queryByText(/^Time ran out/)).toBeNull();
   });
@@ -66,7 +70,10 @@ describe('with a second exam in progress on the server', () => {
   const answerPage = { answers: buildExamAnswers([true, true], 'other') };
 
   it('counts the answers of every page before it abandons one', async () => {
-    const { db } = await renderApp({ ...IN_PROGRESS, api: stubServer([examPage, answerPage]) });
+    const { db } = await renderApp({
+      ...IN_PROGRESS_OPTIONS,
+      api: stubServer([examPage, answerPage]),
+    });
 
     await advanceTime(2000);
 
@@ -75,7 +82,7 @@ describe('with a second exam in progress on the server', () => {
   });
 
   it('tells the student which exam was kept', async () => {
-    await renderApp({ ...IN_PROGRESS, api: stubServer([examPage, answerPage]) });
+    await renderApp({ ...IN_PROGRESS_OPTIONS, api: stubServer([examPage, answerPage]) });
 
     await advanceTime(2000);
 
@@ -83,7 +90,7 @@ describe('with a second exam in progress on the server', () => {
   });
 
   it('abandons neither after an interrupted pull', async () => {
-    const { db } = await renderApp({ ...IN_PROGRESS, api: stubServer([examPage, null]) });
+    const { db } = await renderApp({ ...IN_PROGRESS_OPTIONS, api: stubServer([examPage, null]) });
 
     await advanceTime(10_000);
 
@@ -93,7 +100,7 @@ describe('with a second exam in progress on the server', () => {
 
   it('stops syncing once the correction is pushed', async () => {
     const { requests } = await renderApp({
-      ...IN_PROGRESS,
+      ...IN_PROGRESS_OPTIONS,
       api: stubServer([examPage, answerPage]),
     });
     await advanceTime(5000);
@@ -111,7 +118,7 @@ it('does not rescore an exam whose answers are still to be pulled', async () => 
     { examSessions: [buildExam({ status: 'submitted', scorePct: 75 })] },
     null,
   ]);
-  const { db } = await renderApp({ ...IN_PROGRESS, api });
+  const { db } = await renderApp({ ...IN_PROGRESS_OPTIONS, api });
 
   await advanceTime(10_000);
 

@@ -5,17 +5,15 @@ import { useEffect } from 'react';
 
 import type { ExamSession } from '@/api/types';
 import { milestones } from '@/db/schema/records';
-import { buildQuestionPreview, buildQuestions } from '@test/factories';
+import {
+  buildQuestionPreview,
+  buildQuestions,
+  CORRECT_OPTION,
+  INCORRECT_OPTION,
+} from '@test/factories';
 import { advanceTime, pressButton, pressControl, renderApp } from '@test/render-app';
 
-import {
-  buildExamSeed,
-  CORRECT_OPTION,
-  ENDS_AT,
-  EXAM_URL,
-  INCORRECT_OPTION,
-  QUESTIONS,
-} from './exam-fixtures';
+import { buildExamSeed, ENDS_AT, EXAM_URL, QUESTIONS } from './exam-fixtures';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

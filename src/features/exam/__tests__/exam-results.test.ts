@@ -6,7 +6,7 @@ import { pressButton, pressControl, renderApp } from '@test/render-app';
 
 import { buildExam, buildExamSeed, EXAM_URL, QUESTIONS } from './exam-fixtures';
 
-const SUBMITTED = buildExamSeed(
+const SUBMITTED_SEED = buildExamSeed(
   {
     status: 'submitted',
     scorePct: 25,
@@ -15,12 +15,12 @@ const SUBMITTED = buildExamSeed(
   },
   [false, true, false],
 );
-const RESULTS = { ...SUBMITTED, url: `${EXAM_URL}/results` };
-const REVIEW = { ...SUBMITTED, url: `${EXAM_URL}/review` };
+const RESULTS_OPTIONS = { ...SUBMITTED_SEED, url: `${EXAM_URL}/results` };
+const REVIEW_OPTIONS = { ...SUBMITTED_SEED, url: `${EXAM_URL}/review` };
 
 describe('results', () => {
   it('shows the score and the time used', async () => {
-    await renderApp(RESULTS);
+    await renderApp(RESULTS_OPTIONS);
 
     expect(screen.getByText('1 of 4 correct')).toBeOnTheScreen();
     expect(screen.getByText('20 min · US combined')).toBeOnTheScreen();
@@ -30,7 +30,7 @@ describe('results', () => {
     const questionIds = ['question-1', 'question-2', 'question-3'];
 
     await renderApp({
-      ...RESULTS,
+      ...RESULTS_OPTIONS,
       ...buildExamSeed({ status: 'submitted', length: 3, questionIds }, [true, true]),
     });
 
@@ -38,7 +38,7 @@ describe('results', () => {
   });
 
   it('breaks the score down by module', async () => {
-    await renderApp(RESULTS);
+    await renderApp(RESULTS_OPTIONS);
 
     await pressControl('radio', 'By module');
 
@@ -48,7 +48,7 @@ describe('results', () => {
   });
 
   it('practices the wrong and the unanswered questions', async () => {
-    const { db } = await renderApp(RESULTS);
+    const { db } = await renderApp(RESULTS_OPTIONS);
 
     await pressButton('Practice missed');
 
@@ -58,13 +58,13 @@ describe('results', () => {
   });
 
   it('shows the score after access lapses', async () => {
-    await renderApp({ ...RESULTS, isPaid: false });
+    await renderApp({ ...RESULTS_OPTIONS, isPaid: false });
 
     expect(screen.getByLabelText('Score: 25%')).toBeOnTheScreen();
   });
 
   it('gives an abandoned exam no score', async () => {
-    await renderApp({ ...RESULTS, ...buildExamSeed({ status: 'abandoned' }) });
+    await renderApp({ ...RESULTS_OPTIONS, ...buildExamSeed({ status: 'abandoned' }) });
 
     expect(screen.getByText('This exam was abandoned')).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('review', () => {
     ['Unanswered', 'Question 4'],
     ['Flagged', 'Question 2'],
   ])('filters the list to %s', async (filter, expectedQuestions) => {
-    await renderApp(REVIEW);
+    await renderApp(REVIEW_OPTIONS);
 
     await pressControl('radio', filter);
 
@@ -87,7 +87,7 @@ describe('review', () => {
   });
 
   it('steps through the questions of the filter', async () => {
-    await renderApp(REVIEW);
+    await renderApp(REVIEW_OPTIONS);
     await pressControl('radio', 'Missed');
     await pressButton(/^Question 1/);
 
@@ -99,7 +99,7 @@ describe('review', () => {
   it('does not mark the old choice on changed options', async () => {
     const content = { questions: buildQuestions(4, { version: 2, promptVersion: 2 }) };
 
-    await renderApp({ ...SUBMITTED, url: `${EXAM_URL}/review/0`, content });
+    await renderApp({ ...SUBMITTED_SEED, url: `${EXAM_URL}/review/0`, content });
 
     expect(screen.getByText(/^This question changed/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Your answer/)).toBeNull();
@@ -110,7 +110,7 @@ describe('review', () => {
       questions: buildQuestions(4, { version: 2, promptVersion: 1, isRetired: true }),
     };
 
-    await renderApp({ ...SUBMITTED, url: `${EXAM_URL}/review/0`, content });
+    await renderApp({ ...SUBMITTED_SEED, url: `${EXAM_URL}/review/0`, content });
 
     expect(screen.getByLabelText(/Your answer/)).toBeOnTheScreen();
   });
@@ -124,14 +124,14 @@ describe('deep links', () => {
   });
 
   it.each(['review', 'review/0'])('locks %s for a free account', async (path) => {
-    await renderApp({ ...SUBMITTED, url: `${EXAM_URL}/${path}`, isPaid: false });
+    await renderApp({ ...SUBMITTED_SEED, url: `${EXAM_URL}/${path}`, isPaid: false });
 
     expect(screen.getByText('Everything you need for exam day')).toBeOnTheScreen();
   });
 
   it.each(['results', 'review'])('does not shrink %s to the downloaded questions', async (path) => {
     await renderApp({
-      ...SUBMITTED,
+      ...SUBMITTED_SEED,
       url: `${EXAM_URL}/${path}`,
       content: { questions: QUESTIONS.slice(1) },
     });

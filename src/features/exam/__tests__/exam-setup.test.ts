@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { examSessions } from '@/db/schema/records';
 import { buildQuestions } from '@test/factories';
-import { advanceTime, pressButton, pressControl, renderApp } from '@test/render-app';
+import { pressButton, pressButtonTwice, pressControl, renderApp } from '@test/render-app';
 
 import { buildExamSeed, EXAM_ID } from './exam-fixtures';
 import { readExamSession } from '../db/exam-queries';
 
 const questions = [...buildQuestions(30), ...buildQuestions(12, { setting: 'NICU' }, 'nicu')];
-const SETUP = { url: '/exam', isPaid: true, content: { questions } };
+const SETUP_OPTIONS = { url: '/exam', isPaid: true, content: { questions } };
 
 async function startQuickExam() {
   await pressControl('radio', 'Quick 30');
@@ -16,7 +16,7 @@ async function startQuickExam() {
 }
 
 it('gives a timed 30-question exam 36 minutes', async () => {
-  await renderApp(SETUP);
+  await renderApp(SETUP_OPTIONS);
 
   await startQuickExam();
 
@@ -24,7 +24,7 @@ it('gives a timed 30-question exam 36 minutes', async () => {
 });
 
 it('shows no timer in an untimed exam', async () => {
-  await renderApp(SETUP);
+  await renderApp(SETUP_OPTIONS);
   await pressControl('radio', 'Untimed');
 
   await startQuickExam();
@@ -34,19 +34,16 @@ it('shows no timer in an untimed exam', async () => {
 });
 
 it('starts one exam on a double tap', async () => {
-  const { db } = await renderApp(SETUP);
+  const { db } = await renderApp(SETUP_OPTIONS);
   await pressControl('radio', 'Quick 30');
-  const button = screen.getByRole('button', { name: 'Start 30-question exam' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTime();
+  await pressButtonTwice('Start 30-question exam');
 
   expect(await db.$count(examSessions)).toBe(1);
 });
 
 it('offers to start with the questions that match', async () => {
-  await renderApp(SETUP);
+  await renderApp(SETUP_OPTIONS);
   await pressControl('checkbox', 'NICU');
   await startQuickExam();
 
@@ -56,7 +53,7 @@ it('offers to start with the questions that match', async () => {
 });
 
 it('makes no offer when no question matches', async () => {
-  await renderApp(SETUP);
+  await renderApp(SETUP_OPTIONS);
 
   await pressControl('checkbox', 'Transport');
 
@@ -64,7 +61,7 @@ it('makes no offer when no question matches', async () => {
 });
 
 it('defaults to the full length of the chosen track', async () => {
-  await renderApp(SETUP);
+  await renderApp(SETUP_OPTIONS);
   await pressButton(/^US combined/);
 
   await pressControl('radio', /NBRC TMC/);
@@ -73,13 +70,13 @@ it('defaults to the full length of the chosen track', async () => {
 });
 
 it('says that the Canadian track borrows from the US exams', async () => {
-  await renderApp({ ...SETUP, profile: { track: 'canadian' } });
+  await renderApp({ ...SETUP_OPTIONS, profile: { track: 'canadian' } });
 
   expect(screen.getByText(/borrows its question mix and its pass line/)).toBeOnTheScreen();
 });
 
 it('asks for the download when a paid phone holds only the free questions', async () => {
-  await renderApp({ ...SETUP, content: { hasFullAccess: false } });
+  await renderApp({ ...SETUP_OPTIONS, content: { hasFullAccess: false } });
 
   expect(screen.getByText('No exam questions on this phone yet')).toBeOnTheScreen();
 });
@@ -94,7 +91,7 @@ it('shows a free account the locked tab after it closes the paywall', async () =
 });
 
 describe('with an exam in progress', () => {
-  const seed = { ...buildExamSeed({ currentIndex: 2 }, [true, false]), ...SETUP };
+  const seed = { ...buildExamSeed({ currentIndex: 2 }, [true, false]), ...SETUP_OPTIONS };
 
   it('shows its progress and the time left', async () => {
     await renderApp(seed);

@@ -75,8 +75,8 @@ describe('for any pool, track and length', () => {
     return sampleQuestionIds(buildPool(sizes), options, createSeededRandom(seed));
   }
 
-  function assertProperty(check: (sample: Sample) => void): void {
-    fc.assert(fc.property(samples, check), { seed: 2027, numRuns: 300 });
+  function assertProperty(assertSample: (sample: Sample) => void): void {
+    fc.assert(fc.property(samples, assertSample), { seed: 2027, numRuns: 300 });
   }
 
   it('repeats no question', () => {

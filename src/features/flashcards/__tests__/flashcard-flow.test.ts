@@ -2,11 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/DoubleTapGuard';
 import { syncQueue } from '@/db/schema/device-state';
 import { flashcardReviews } from '@/db/schema/records';
 import { MS_PER_MINUTE } from '@/lib/dates';
 import { pressGuardedButtons } from '@test/press-guarded-buttons';
-import { advanceTime, pressButton, renderApp, type RenderAppOptions } from '@test/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressButtonTwice,
+  renderApp,
+  type RenderAppOptions,
+} from '@test/render-app';
 
 import { buildFlashcard, buildReview } from './factories';
 
@@ -73,11 +80,11 @@ describe('deck list', () => {
 
 describe('flip', () => {
   it.each([
-    ['a left swipe', 'flashcard-swipe', -120, BACK_LABEL],
-    ['a right swipe', 'flashcard-swipe', 120, BACK_LABEL],
-    ['a short drag', 'flashcard-swipe', 20, FRONT_LABEL],
-    ['a tap', 'flashcard-tap', 0, BACK_LABEL],
-  ])('shows the expected face after %s', async (_, testId, translationX, expectedLabel) => {
+    ['shows the answer after a left swipe', 'flashcard-swipe', -120, BACK_LABEL],
+    ['shows the answer after a right swipe', 'flashcard-swipe', 120, BACK_LABEL],
+    ['keeps the question after a short drag', 'flashcard-swipe', 20, FRONT_LABEL],
+    ['shows the answer after a tap', 'flashcard-tap', 0, BACK_LABEL],
+  ])('%s', async (_name, testId, translationX, expectedLabel) => {
     await renderFlashcards(DECK_URL);
 
     await act(async () => fireGestureHandler(getByGestureTestId(testId), [{ translationX }]));
@@ -109,11 +116,9 @@ describe('rating', () => {
   it('queues one review for a double tap', async () => {
     const { db } = await renderFlashcards(DECK_URL);
     await pressGuardedButtons('Show answer');
-    await advanceTime(500);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
-    fireEvent.press(screen.getByText('Knew it'));
-    fireEvent.press(screen.getByText('Knew it'));
-    await advanceTime();
+    await pressButtonTwice('Knew it');
 
     expect(await db.select().from(syncQueue)).toMatchObject([{ kind: 'flashcardReviews' }]);
   });

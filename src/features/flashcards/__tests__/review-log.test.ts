@@ -39,11 +39,12 @@ describe('review log', () => {
   });
 
   it('orders a new review last when the device clock is behind', async () => {
-    const flashcardReviews = [buildReview({ reviewedAt: '2099-01-01T00:00:00.000Z' })];
+    jest.useFakeTimers({ now: new Date('2027-03-10T00:00:00Z') });
+    const flashcardReviews = [buildReview({ reviewedAt: '2027-03-11T00:00:00.000Z' })];
     const db = await createTestDatabase({ records: { flashcardReviews } });
 
     await saveReview(db, { flashcardId: 'card-1', rating: 'again' });
 
-    expect(await readDueAt(db)).toBe('2099-01-01T00:00:00.001Z');
+    expect(await readDueAt(db)).toBe('2027-03-11T00:00:00.001Z');
   });
 });

@@ -55,7 +55,7 @@ describe('calculateDueTimeMs', () => {
       ],
       '2027-05-30',
     ],
-  ])('schedules %s', (_, log, expectedDueAt) => {
+  ])('schedules %s', (_name, log, expectedDueAt) => {
     expect(calculateDueTimeMs(log)).toBe(Date.parse(expectedDueAt));
   });
 });

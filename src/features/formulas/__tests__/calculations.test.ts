@@ -127,12 +127,17 @@ const WORKED_EXAMPLES: [string, Partial<FormulaValues>, number, string][] = [
   ['pack-years', { packsPerDay: 1.5, yearsSmoked: 25 }, 37.5, '1.5 × 25 = 37.5 pack-years'],
 ];
 
-it.each(WORKED_EXAMPLES)('solves %s for %j', (formulaId, inputs, expectedResult, expectedStep) => {
+describe.each(WORKED_EXAMPLES)('%s for %j', (formulaId, inputs, expectedResult, expectedStep) => {
   const formula = getFormula(formulaId);
   const values = { ...DEFAULT_VALUES, ...inputs };
 
-  expect(formula.calculateResult(values)).toBeCloseTo(expectedResult, 3);
-  expect(solveFormula(formula, values).steps.at(-1)?.[1]).toBe(expectedStep);
+  it(`gives ${expectedResult}`, () => {
+    expect(formula.calculateResult(values)).toBeCloseTo(expectedResult, 3);
+  });
+
+  it(`ends its working with ${expectedStep}`, () => {
+    expect(solveFormula(formula, values).steps.at(-1)?.[1]).toBe(expectedStep);
+  });
 });
 
 it('has a worked example for every formula', () => {

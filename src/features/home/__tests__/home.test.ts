@@ -62,17 +62,27 @@ it('says why the target was raised', async () => {
   ).toBeOnTheScreen();
 });
 
-it('moves to the new day at midnight, and keeps yesterday’s streak', async () => {
-  await renderApp({
-    now: '2027-03-10T23:59:30',
-    records: { answers: buildDailyAnswers('2027-03-08', 3) },
+describe('at midnight', () => {
+  beforeEach(() =>
+    renderApp({
+      now: '2027-03-10T23:59:30',
+      records: { answers: buildDailyAnswers('2027-03-08', 3) },
+    }),
+  );
+
+  it('restarts the daily goal', async () => {
+    expect(screen.getByText('19 more to reach today’s goal')).toBeOnTheScreen();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByLabelText('Today’s goal: 0 of 20 questions')).toBeOnTheScreen();
   });
-  expect(screen.getByText('19 more to reach today’s goal')).toBeOnTheScreen();
 
-  await advanceTime(60_000);
+  it('keeps yesterday’s streak', async () => {
+    await advanceTime(60_000);
 
-  expect(screen.getByLabelText('Today’s goal: 0 of 20 questions')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Streak: 3 days' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Streak: 3 days' })).toBeOnTheScreen();
+  });
 });
 
 it('opens Milestones from the streak', async () => {

@@ -1,43 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import type { components } from '@/api/schema';
-import { buildQuestion } from '@test/factories';
+import { buildQuestion, buildReferenceCard, CORRECT_OPTION } from '@test/factories';
 import { fillField, pressButton, renderApp } from '@test/render-app';
 
-import { buildCardListing, searchCards } from '../utils/search-cards';
-
-type ReferenceCard = components['schemas']['ReferenceCard'];
-
-const CARD_TAGS = {
-  id: 'oxygen-devices',
-  version: 1,
-  isRetired: false,
-  kind: 'library',
-  title: 'Oxygen devices',
-  category: 'Oxygen and equipment',
-} as const;
-
-function buildCard(overrides: Partial<ReferenceCard> = {}): ReferenceCard {
-  return {
-    ...CARD_TAGS,
-    isLocked: false,
-    summary: 'Flows and fractions.',
-    body: 'A cannula gives a variable FiO₂.',
-    ...overrides,
-  };
-}
-
 const CARDS = [
-  buildCard({
+  buildReferenceCard({
     id: 'ards',
     title: 'ARDS',
     category: 'A new category',
     body: 'Oxygen by P/F ratio.',
   }),
-  buildCard(),
-  buildCard({ id: 'retired', title: 'Retired card', isRetired: true, body: 'Old.' }),
-  buildCard({
+  buildReferenceCard(),
+  buildReferenceCard({ id: 'retired', title: 'Retired card', isRetired: true, body: 'Old.' }),
+  buildReferenceCard({
     id: 'pacing',
     kind: 'tip',
     title: 'Pace yourself',
@@ -51,29 +27,19 @@ function renderLibrary(url: string, referenceCards = CARDS) {
 }
 
 function renderCardBody(body: string) {
-  return renderLibrary('/library/oxygen-devices', [buildCard({ body })]);
+  return renderLibrary('/library/oxygen-devices', [buildReferenceCard({ body })]);
 }
 
-describe('searchCards', () => {
-  it.each([
-    ['fio2', ['oxygen-devices']],
-    ['  VARIABLE   cannula ', ['oxygen-devices']],
-    ['P/F', ['ards']],
-    ['100%', []],
-    ['_', []],
-    ['oxygen', ['oxygen-devices', 'ards']],
-  ])('returns for "%s" the cards %j, title matches first', (query, expectedIds) => {
-    const matches = searchCards(CARDS.slice(0, 2).map(buildCardListing), query);
-
-    expect(matches.map((card) => card.id)).toEqual(expectedIds);
-  });
-});
-
 describe('card lists', () => {
-  it('lists current library cards, including those of an unknown category', async () => {
+  it('lists a category that the app does not know', async () => {
     await renderLibrary('/library');
 
     expect(screen.getByRole('heading', { name: 'A new category' })).toBeOnTheScreen();
+  });
+
+  it('omits retired cards and tips from the library', async () => {
+    await renderLibrary('/library');
+
     expect(screen.getByText('Oxygen devices')).toBeOnTheScreen();
     expect(screen.queryByText(/Retired card|Pace yourself/)).toBeNull();
   });
@@ -109,10 +75,12 @@ describe('card lists', () => {
   it.each(['/library', '/library/oxygen-devices'])(
     'offers a download at %s for a preview',
     async (url) => {
+      const { summary, body, ...preview } = buildReferenceCard();
+
       await renderApp({
         url,
         isPaid: true,
-        content: { referenceCards: [{ ...CARD_TAGS, isLocked: true }] },
+        content: { referenceCards: [{ ...preview, isLocked: true }] },
       });
 
       expect(screen.getByRole('button', { name: 'Download now' })).toBeOnTheScreen();
@@ -153,8 +121,8 @@ describe('card', () => {
 
   it('replaces itself with the next card, so that Back returns to the list', async () => {
     await renderLibrary('/library', [
-      buildCard(),
-      buildCard({ id: 'humidity', title: 'Humidity', body: 'Warm the gas.' }),
+      buildReferenceCard(),
+      buildReferenceCard({ id: 'humidity', title: 'Humidity', body: 'Warm the gas.' }),
     ]);
     await pressButton(/^Oxygen devices/);
     await pressButton(/^Humidity/);
@@ -179,7 +147,7 @@ describe('card', () => {
       content: { questions, referenceCards: CARDS },
     });
     await pressButton(/^Start/);
-    await pressButton('B. 2 L/min');
+    await pressButton(CORRECT_OPTION);
     await pressButton(/Oxygen devices/);
     expect(screen.getByText('A cannula gives a variable FiO₂.')).toBeOnTheScreen();
 

@@ -41,5 +41,6 @@ it('omits a section that the student’s exam lacks', async () => {
 
   await pressControl('radio', 'By exam section');
 
+  expect(screen.getByText('Devices')).toBeOnTheScreen();
   expect(screen.queryByText('Clinical judgment')).toBeNull();
 });

@@ -9,6 +9,8 @@ import {
   buildQuestion,
   buildQuestionPreview,
   buildQuestions,
+  CORRECT_OPTION,
+  INCORRECT_OPTION,
 } from '@test/factories';
 import {
   advanceTime,
@@ -19,8 +21,6 @@ import {
 } from '@test/render-app';
 
 const SETUP_URL = '/modules/oxygen-therapy';
-const CORRECT_OPTION = 'B. 2 L/min';
-const INCORRECT_OPTION = 'C. 4 L/min';
 
 async function startSession(
   content: RenderAppOptions['content'] = { questions: buildQuestions(2) },

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { Answer } from '@/api/types';
 import { buildAnswerBatch } from '@test/answer-history';
-import { buildAnswer, buildProfile, buildQuestions, buildRecordPage } from '@test/factories';
+import {
+  buildAnswer,
+  buildProfile,
+  buildQuestions,
+  buildRecordPage,
+  CORRECT_OPTION,
+} from '@test/factories';
 import { advanceTime, pressButton, renderApp } from '@test/render-app';
 
 const UPDATE_DELAY_MS = 2000;
@@ -15,7 +21,7 @@ function queryCelebration(name: string | RegExp = /Dismiss$/) {
 }
 
 async function answerQuestion() {
-  await pressButton('B. 2 L/min');
+  await pressButton(CORRECT_OPTION);
   await advanceTime(UPDATE_DELAY_MS);
 }
 
@@ -77,20 +83,37 @@ it('does not celebrate the goal again after a restart', async () => {
   expect(queryCelebration()).toBeNull();
 });
 
-it('shows and pushes the milestones of a first pull without celebrating', async () => {
-  const page = buildRecordPage({ answers: buildAnswerBatch(100, 90) });
-  const { requests } = await renderApp({
-    api: {
-      'GET /profile': () => buildProfile(),
-      'GET /sync': () => page,
-      'POST /sync': () => ({ rejected: [] }),
-    },
-  });
-  await advanceTime(UPDATE_DELAY_MS);
+describe('the milestones of a first pull', () => {
+  async function pullAnswers() {
+    const page = buildRecordPage({ answers: buildAnswerBatch(100, 90) });
+    const app = await renderApp({
+      api: {
+        'GET /profile': () => buildProfile(),
+        'GET /sync': () => page,
+        'POST /sync': () => ({ rejected: [] }),
+      },
+    });
+    await advanceTime(UPDATE_DELAY_MS);
+    return app;
+  }
 
-  expect(queryCelebration()).toBeNull();
-  expect(screen.getByText('100 answers · 80% in a module')).toBeOnTheScreen();
-  expect(requests.find(({ route }) => route === 'POST /sync')?.body).toMatchObject({
-    milestones: [{ code: 'answers-100' }, { code: 'module-80' }],
+  it('are not celebrated', async () => {
+    await pullAnswers();
+
+    expect(queryCelebration()).toBeNull();
+  });
+
+  it('are shown on Home', async () => {
+    await pullAnswers();
+
+    expect(screen.getByText('100 answers · 80% in a module')).toBeOnTheScreen();
+  });
+
+  it('are pushed', async () => {
+    const { requests } = await pullAnswers();
+
+    expect(requests.find(({ route }) => route === 'POST /sync')?.body).toMatchObject({
+      milestones: [{ code: 'answers-100' }, { code: 'module-80' }],
+    });
   });
 });

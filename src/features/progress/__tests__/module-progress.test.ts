@@ -3,19 +3,23 @@ import { createTestDatabase } from '@test/test-database';
 
 import { readModuleProgress } from '../db/module-progress';
 
-it.each([
+describe.each([
   ['retired', { isRetired: true }],
   ['locked', { isFree: false }],
-])(
-  'counts an answer to a %s question toward accuracy, but not as an open question answered',
-  async (_name, overrides) => {
+])('an answer to a %s question', (_name, overrides) => {
+  async function readProgress() {
     const db = await createTestDatabase({
       content: { questions: [buildQuestion(overrides), buildQuestion({ id: 'unanswered' })] },
       records: { answers: [buildAnswer()] },
     });
+    return readModuleProgress(db, { track: 'usCombined', hasFullAccess: false });
+  }
 
-    const progress = await readModuleProgress(db, { track: 'usCombined', hasFullAccess: false });
+  it('counts toward accuracy', async () => {
+    expect(await readProgress()).toMatchObject([{ correctCount: 1 }]);
+  });
 
-    expect(progress).toMatchObject([{ correctCount: 1, openCount: 1, answeredCount: 0 }]);
-  },
-);
+  it('does not count as an open question answered', async () => {
+    expect(await readProgress()).toMatchObject([{ openCount: 1, answeredCount: 0 }]);
+  });
+});

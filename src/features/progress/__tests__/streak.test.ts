@@ -17,8 +17,12 @@ it('keeps yesterday’s streak until today’s first answer', () => {
   });
 });
 
-it('falls to 0 after a missed day, and keeps the longest', () => {
-  expect(calculateStreak(THREE_DAYS, '2027-03-05')).toMatchObject({ current: 0, longest: 3 });
+it('falls to 0 after a missed day', () => {
+  expect(calculateStreak(THREE_DAYS, '2027-03-05').current).toBe(0);
+});
+
+it('keeps the longest streak after a missed day', () => {
+  expect(calculateStreak(THREE_DAYS, '2027-03-05').longest).toBe(3);
 });
 
 it('restarts at 1 with the next answer', () => {

@@ -7,6 +7,8 @@ import {
   buildNote,
   buildQuestion,
   buildQuestionPreview,
+  CORRECT_OPTION,
+  INCORRECT_OPTION,
 } from '@test/factories';
 import { advanceTime, fillField, pressButton, pressControl, renderApp } from '@test/render-app';
 
@@ -94,8 +96,8 @@ describe('single question', () => {
   it('records only the first of two quick taps', async () => {
     const { db } = await renderApp({ url: QUESTION_URL });
 
-    fireEvent.press(screen.getByLabelText('C. 4 L/min'));
-    fireEvent.press(screen.getByLabelText('B. 2 L/min'));
+    fireEvent.press(screen.getByLabelText(INCORRECT_OPTION));
+    fireEvent.press(screen.getByLabelText(CORRECT_OPTION));
     await advanceTime();
 
     expect(await db.select().from(answers)).toMatchObject([{ chosenIndex: 2, source: 'practice' }]);
@@ -145,7 +147,7 @@ describe('single question', () => {
       records: { examSessions: [buildExamSession({ status: 'submitted' })] },
     });
 
-    expect(screen.getByRole('button', { name: 'B. 2 L/min' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: CORRECT_OPTION })).toBeEnabled();
   });
 
   it('offers a download when a paid account has only the preview', async () => {

@@ -34,7 +34,7 @@ it.each([
     'heliox',
     'An adult has a very low PaO₂',
   ],
-])('%s', (_, text, query, expected) => {
+])('%s', (_name, text, query, expected) => {
   expect(formatExcerpt(text, query)).toBe(expected);
 });
 

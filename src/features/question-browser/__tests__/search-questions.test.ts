@@ -1,18 +1,18 @@
 import { splitSearchTerms } from '@/lib/search-text';
 import {
   buildAnswer,
+  buildBookmark,
   buildExamSession,
   buildNote,
   buildQuestion,
   buildQuestionPreview,
   buildQuestions,
+  TIMESTAMP,
 } from '@test/factories';
 import { createTestDatabase, type DatabaseSeed } from '@test/test-database';
 
 import { searchQuestions } from '../db/search-questions';
 import { type BrowserFilters, EMPTY_FILTERS } from '../utils/browser-filters';
-
-const TIMESTAMP = '2027-03-01T15:00:00.000Z';
 
 async function runSearch(seed: DatabaseSeed, query: string, filters?: Partial<BrowserFilters>) {
   return searchQuestions(
@@ -57,7 +57,6 @@ describe('text', () => {
 });
 
 describe('filters', () => {
-  const bookmark = { createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
   const seed: DatabaseSeed = {
     content: {
       questions: [
@@ -71,8 +70,8 @@ describe('filters', () => {
       answers: ['b', 'c'].map((questionId) => buildAnswer({ questionId, correct: false })),
       notes: [buildNote({ questionId: 'c' }), buildNote({ questionId: 'd', deletedAt: TIMESTAMP })],
       bookmarks: [
-        { ...bookmark, questionId: 'a', deletedAt: null },
-        { ...bookmark, questionId: 'd', deletedAt: TIMESTAMP },
+        buildBookmark({ questionId: 'a' }),
+        buildBookmark({ questionId: 'd', deletedAt: TIMESTAMP }),
       ],
     },
   };
@@ -108,12 +107,20 @@ describe('a downloaded question whose plan has lapsed', () => {
   });
 });
 
-it('lists the current questions of the track, with locked ones last', async () => {
+it('lists only the current questions of the track', async () => {
+  const questions = [
+    buildQuestion({ id: 'current' }),
+    buildQuestion({ id: 'retired', isRetired: true }),
+    buildQuestion({ id: 'canadian', tracks: ['canadian'] }),
+  ];
+
+  expect(await findIds({ content: { questions } }, '')).toEqual(['current']);
+});
+
+it('lists locked questions last', async () => {
   const questions = [
     buildQuestionPreview({ id: 'locked' }),
     buildQuestion({ id: 'open', moduleId: 'ventilation' }),
-    buildQuestion({ id: 'retired', isRetired: true }),
-    buildQuestion({ id: 'canadian', tracks: ['canadian'] }),
   ];
 
   expect(await findIds({ content: { questions } }, '')).toEqual(['open', 'locked']);

@@ -1,9 +1,7 @@
-import { buildAnswer, buildExamSession, buildQuestion } from '@test/factories';
+import { buildAnswer, buildExamSession, buildQuestion, LATER_TIMESTAMP } from '@test/factories';
 import { createTestDatabase, type DatabaseSeed } from '@test/test-database';
 
 import { readQuestionGroups } from '../db/first-attempts';
-
-const LATER_TIMESTAMP = '2027-03-02T15:00:00.000Z';
 
 async function readFirstResults(seed: DatabaseSeed) {
   const db = await createTestDatabase(seed);

@@ -29,6 +29,11 @@ it('shows the estimate as a range beside the pass line', async () => {
   await renderEstimate();
 
   expect(screen.getByLabelText('55–76%, against a pass line of 65%')).toBeOnTheScreen();
+});
+
+it('says that the estimate is not a chance of passing', async () => {
+  await renderEstimate();
+
   expect(screen.getByText(/not a chance of passing/)).toBeOnTheScreen();
 });
 

@@ -134,17 +134,24 @@ describe('recommended session', () => {
   });
 });
 
-it('ranks modules from the weakest, with no accuracy below 5 first attempts', () => {
+describe('module ranking', () => {
   const groups = [
     ...buildGroups('I', { moduleId: 'unseen' }),
     ...buildGroups('I', { moduleId: 'sparse', incorrect: 4 }),
     ...buildGroups('I', { moduleId: 'strong', correct: 5 }),
     ...buildGroups('I', { moduleId: 'weak', correct: 2, incorrect: 3 }),
   ];
+  const { modules } = calculateReadiness(groups, 'usCombined');
 
-  expect(rankModules(calculateReadiness(groups, 'usCombined').modules)).toMatchObject([
-    { id: 'weak', accuracyPercent: 40 },
-    { id: 'strong', accuracyPercent: 100 },
-    { id: 'sparse', accuracyPercent: null },
-  ]);
+  it('lists the attempted modules from the weakest', () => {
+    expect(rankModules(modules).map(({ id }) => id)).toEqual(['weak', 'strong', 'sparse']);
+  });
+
+  it('gives no accuracy below 5 first attempts', () => {
+    expect(rankModules(modules).map(({ accuracyPercent }) => accuracyPercent)).toEqual([
+      40,
+      100,
+      null,
+    ]);
+  });
 });

@@ -1,9 +1,7 @@
-import { buildAnswer, buildExamSession, buildQuestion } from '@test/factories';
+import { buildAnswer, buildExamSession, buildQuestion, LATER_TIMESTAMP } from '@test/factories';
 import { createTestDatabase, type DatabaseSeed } from '@test/test-database';
 
 import { readReviewCounts } from '../db/review-queries';
-
-const LATER_TIMESTAMP = '2027-03-02T15:00:00.000Z';
 
 async function countMissed(seed: DatabaseSeed): Promise<number> {
   const db = await createTestDatabase(seed);
@@ -35,7 +33,7 @@ it.each([
 it.each([
   ['is retired', buildQuestion({ isRetired: true })],
   ['is on another track', buildQuestion({ tracks: ['canadian'] })],
-])('excludes a question that %s', async (_, question) => {
+])('excludes a question that %s', async (_name, question) => {
   const records = { answers: [buildAnswer({ correct: false })] };
 
   expect(await countMissed({ content: { questions: [question] }, records })).toBe(0);

@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { practiceSessions } from '@/db/schema/device-state';
-import { buildAnswer, buildQuestion, buildQuestions } from '@test/factories';
+import {
+  buildAnswer,
+  buildBookmark,
+  buildQuestion,
+  buildQuestions,
+  CORRECT_OPTION,
+  LATER_TIMESTAMP,
+} from '@test/factories';
 import { pressButton, pressControl, renderApp } from '@test/render-app';
 
 const url = '/review';
-const LATER_TIMESTAMP = '2027-03-02T15:00:00.000Z';
 
 function renderMissedQuestions(questions: ReturnType<typeof buildQuestions>) {
   const answers = questions.map(({ id }) => buildAnswer({ questionId: id, correct: false }));
@@ -28,7 +34,7 @@ it('removes a missed question that a session answers correctly', async () => {
   await renderMissedQuestions([buildQuestion()]);
 
   await pressButton('Practice 1 question');
-  await pressButton('B. 2 L/min');
+  await pressButton(CORRECT_OPTION);
   await pressButton('See results');
   await pressButton('Done');
 
@@ -36,14 +42,7 @@ it('removes a missed question that a session answers correctly', async () => {
 });
 
 it('builds a session from the bookmarks', async () => {
-  const bookmarks = [
-    {
-      questionId: 'question-2',
-      createdAt: LATER_TIMESTAMP,
-      updatedAt: LATER_TIMESTAMP,
-      deletedAt: null,
-    },
-  ];
+  const bookmarks = [buildBookmark({ questionId: 'question-2' })];
   const { db } = await renderApp({
     url,
     content: { questions: buildQuestions(2) },
@@ -66,9 +65,14 @@ it('limits a session to 20 questions', async () => {
   expect(screen.getByRole('heading', { name: '1 of 20' })).toBeOnTheScreen();
 });
 
-it('lists a question that a lapsed plan has locked, and leaves it out of the session', async () => {
+it('lists a question that a lapsed plan has locked', async () => {
   await renderMissedQuestions([buildQuestion(), buildQuestion({ id: 'paid', isFree: false })]);
 
   expect(screen.getByLabelText(/, locked, /)).toBeOnTheScreen();
+});
+
+it('leaves a locked question out of the session', async () => {
+  await renderMissedQuestions([buildQuestion(), buildQuestion({ id: 'paid', isFree: false })]);
+
   expect(screen.getByRole('button', { name: 'Practice 1 question' })).toBeOnTheScreen();
 });

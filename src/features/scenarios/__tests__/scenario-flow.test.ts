@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/DoubleTapGuard';
 import { scenarioDrafts, syncQueue } from '@/db/schema/device-state';
 import { scenarioAttempts } from '@/db/schema/records';
 import { applyContentUpdate } from '@/features/content/db/apply-content-update';
@@ -58,7 +59,7 @@ describe('player', () => {
 
   it('records only the first of several quick taps', async () => {
     const { db } = await renderScenario();
-    await advanceTime(500);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     fireEvent.press(screen.getByLabelText('A. Albuterol'));
     fireEvent.press(screen.getByLabelText('B. A sedative'));
@@ -104,18 +105,25 @@ describe('player', () => {
 });
 
 describe('summary', () => {
-  it('shows the score, and each choice beside the best one', async () => {
+  it('shows the score', async () => {
     await renderScenario();
 
     await pressGuardedButtons('A. Albuterol', 'A. Observe');
 
     expect(screen.getByLabelText('Score: 1 of 4 points')).toBeOnTheScreen();
+  });
+
+  it('shows each choice beside the best one', async () => {
+    await renderScenario();
+
+    await pressGuardedButtons('A. Albuterol', 'A. Observe');
+
     expect(screen.getByLabelText(/^Your choice was the best: Albuterol/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Your choice: Observe. −1 point\./)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Best choice: Intubate/)).toBeOnTheScreen();
   });
 
-  it('replaces the draft with an attempt that is queued for sync', async () => {
+  it('replaces the draft with an attempt', async () => {
     const { db } = await renderScenario();
 
     await pressGuardedButtons('A. Albuterol', 'B. Intubate');
@@ -123,8 +131,15 @@ describe('summary', () => {
     expect(await db.select().from(scenarioAttempts)).toMatchObject([
       { choices: [0, 1], points: 4 },
     ]);
-    expect(await db.select().from(syncQueue)).toMatchObject([{ kind: 'scenarioAttempts' }]);
     expect(await db.$count(scenarioDrafts)).toBe(0);
+  });
+
+  it('queues the attempt for sync', async () => {
+    const { db } = await renderScenario();
+
+    await pressGuardedButtons('A. Albuterol', 'B. Intubate');
+
+    expect(await db.select().from(syncQueue)).toMatchObject([{ kind: 'scenarioAttempts' }]);
   });
 
   it('keeps the best score in the list after a lower retry', async () => {

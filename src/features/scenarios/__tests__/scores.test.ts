@@ -39,7 +39,7 @@ describe('describeBestAttempt', () => {
     ['omits the total after options were reordered', [1, 0], 4, 'Best 4'],
     ['omits the total after a step was removed', [0, 1, 0], 6, 'Best 6'],
     ['omits the total after a step was added', [0], 2, 'Best 2'],
-  ])('%s', (_, choices, points, expectedLabel) => {
+  ])('%s', (_name, choices, points, expectedLabel) => {
     expect(describeBestAttempt({ choices, points }, STEPS).label).toBe(expectedLabel);
   });
 });

@@ -7,14 +7,16 @@ afterEach(() => {
   delete process.env.EXPO_PUBLIC_PRIVACY_URL;
 });
 
-it('states the origin and the limits of the content', async () => {
+it.each([
+  ['who wrote the content', /^AI models wrote.*No clinician has reviewed/],
+  ['that it is for study only', 'For study only'],
+  ['that no exam board endorses it', /not affiliated with or endorsed by/],
+])('states %s', async (_name, expectedText) => {
   await renderApp({ url: '/profile' });
 
   await pressButton('About Eupnea');
 
-  expect(screen.getByText(/^AI models wrote.*No clinician has reviewed/)).toBeOnTheScreen();
-  expect(screen.getByText('For study only')).toBeOnTheScreen();
-  expect(screen.getByText(/not affiliated with or endorsed by/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('hides the legal section when no link is configured', async () => {
@@ -24,12 +26,20 @@ it('hides the legal section when no link is configured', async () => {
   expect(screen.queryByText('Legal')).toBeNull();
 });
 
-it('offers only the configured link, and opens it', async () => {
-  process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://eupnea.test/privacy';
-  await renderApp({ url: '/about' });
+describe('with only the privacy link configured', () => {
+  beforeEach(async () => {
+    process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://eupnea.test/privacy';
+    await renderApp({ url: '/about' });
+  });
 
-  await pressButton('Privacy policy');
+  it('opens the privacy policy', async () => {
+    await pressButton('Privacy policy');
 
-  expect(Linking.openURL).toHaveBeenCalledWith('https://eupnea.test/privacy');
-  expect(screen.queryByText('Terms of use')).toBeNull();
+    expect(Linking.openURL).toHaveBeenCalledWith('https://eupnea.test/privacy');
+  });
+
+  it('does not offer the terms of use', () => {
+    expect(screen.getByText('Privacy policy')).toBeOnTheScreen();
+    expect(screen.queryByText('Terms of use')).toBeNull();
+  });
 });

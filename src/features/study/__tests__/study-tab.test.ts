@@ -57,12 +57,19 @@ describe('Study tab', () => {
     expect(screen.getByText('2 free questions')).toBeOnTheScreen();
   });
 
-  it('counts a repeated question once, and every answer in the accuracy', async () => {
+  it('counts a repeated question as answered once', async () => {
     const answers = [buildAnswer({ correct: false }), buildAnswer(), buildAnswer()];
 
     await renderStudyTab({ records: { answers } });
 
     expect(screen.getByText('1 of 2 free answered')).toBeOnTheScreen();
+  });
+
+  it('counts every answer to a repeated question in the accuracy', async () => {
+    const answers = [buildAnswer({ correct: false }), buildAnswer(), buildAnswer()];
+
+    await renderStudyTab({ records: { answers } });
+
     expect(screen.getByText('66%')).toBeOnTheScreen();
   });
 

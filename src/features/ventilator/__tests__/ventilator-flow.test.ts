@@ -33,7 +33,13 @@ it.each(['/ventilator', '/ventilator/challenges', FIRST_CHALLENGE_URL])(
 describe('lab', () => {
   beforeEach(() => renderApp({ url: '/ventilator', isPaid: true }));
 
-  it('updates the readings as a slider moves, and marks a high one', () => {
+  it('updates the readings as a slider moves', () => {
+    moveSlider('peep', 10);
+
+    expect(screen.getByLabelText('Plateau 18 cm H₂O')).toBeOnTheScreen();
+  });
+
+  it('marks a high reading', () => {
     moveSlider('compliance', 15);
 
     expect(screen.getByLabelText('Plateau 37 cm H₂O, high')).toBeOnTheScreen();
@@ -76,13 +82,20 @@ describe('lab', () => {
     expect(screen.getAllByRole('img', { name: /^(Pressure|Flow)-volume loop/ })).toHaveLength(2);
   });
 
-  it('refuses a rate that leaves no time to exhale, and says why', () => {
+  it('refuses a rate that leaves no time to exhale', () => {
     moveSlider('inspiratoryFlow', 20);
 
     moveSlider('rate', 35);
 
     expect(screen.getByText('26 breaths/min')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Increase Rate' })).toBeDisabled();
+  });
+
+  it('says why the rate is limited', () => {
+    moveSlider('inspiratoryFlow', 20);
+
+    moveSlider('rate', 35);
+
     expect(screen.getByText(/to leave time to exhale/)).toBeOnTheScreen();
   });
 
@@ -96,12 +109,19 @@ describe('lab', () => {
 });
 
 describe('challenges', () => {
-  it('gives a hint and saves nothing while a goal is unmet', async () => {
-    const { db } = await renderApp({ url: FIRST_CHALLENGE_URL, isPaid: true });
+  it('gives a hint while a goal is unmet', async () => {
+    await renderApp({ url: FIRST_CHALLENGE_URL, isPaid: true });
 
     await pressButton('Check settings');
 
     expect(screen.getByText(/^New minute ventilation =/)).toBeOnTheScreen();
+  });
+
+  it('saves nothing while a goal is unmet', async () => {
+    const { db } = await renderApp({ url: FIRST_CHALLENGE_URL, isPaid: true });
+
+    await pressButton('Check settings');
+
     expect(await db.select().from(milestones)).toEqual([]);
   });
 

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { AppServices } from '@/services/app-services';
 
 import { createPreviewNotifications } from './preview-notifications';
+import { previewSqliteDriver } from './preview-sqlite-driver';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
 /** Stand-ins for what a browser lacks. */
@@ -13,6 +14,7 @@ export function createPreviewServices(): Partial<AppServices> {
   return {
     DateTimePicker: PreviewDateTimePicker,
     notifications: createPreviewNotifications(),
+    sqlite: previewSqliteDriver,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default scheduler is a timer, which can delay each result by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Queries read SQLite, so they run offline and stay fresh until a write invalidates them. */
 export function createQueryClient(): QueryClient {

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { createQueryClient } from '@/lib/query-client';
 import type { AppServices } from '@/services/app-services';
 import { RuntimeContext } from '@/store/runtime-context';
+import { ThemeContext, useSystemTheme } from '@/theme/theme';
 
 import { createRuntime } from './create-runtime';
 
@@ -17,6 +18,7 @@ export function RuntimeProvider({
   const [runtime] = useState(() => createRuntime(services));
   // Serves the signed-out screens. Each account has a client of its own.
   const [queryClient] = useState(createQueryClient);
+  const theme = useSystemTheme();
 
   useEffect(() => {
     void runtime.sessionStore.getState().restoreSession();
@@ -24,7 +26,9 @@ export function RuntimeProvider({
 
   return (
     <RuntimeContext value={runtime}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <ThemeContext value={theme}>{children}</ThemeContext>
+      </QueryClientProvider>
     </RuntimeContext>
   );
 }

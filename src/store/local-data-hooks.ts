@@ -29,33 +29,47 @@ function showSaveError(): void {
   showToast({ message: 'That didn’t save. Check your free storage and try again.' });
 }
 
-/** Writes to SQLite in one transaction, and tells the student if the write fails. */
+/**
+ * Writes to SQLite in one transaction, and tells the student if the write fails. It calls `onCommit`
+ * at once, and succeeds after the queries have been read again.
+ */
 export function useLocalMutation<Result, Variables = void>(
   write: (tx: Database, variables: Variables) => Promise<Result>,
+  onCommit?: (variables: Variables) => void,
 ) {
   const { runWrite } = useAccount();
   return useMutation({
-    mutationFn: (variables: Variables) => runWrite((tx) => write(tx, variables)),
+    mutationFn: (variables: Variables) =>
+      runWrite(
+        (tx) => write(tx, variables),
+        () => onCommit?.(variables),
+      ),
     onError: showSaveError,
   });
 }
 
+/** Like `useLocalMutation`, without a pending state, whose changes would render the caller twice. */
+export function useLocalWrite<Result, Variables>(
+  write: (tx: Database, variables: Variables) => Promise<Result>,
+  onCommit?: (result: Result) => void,
+): (variables: Variables) => void {
+  const { runWrite } = useAccount();
+  return (variables) => {
+    runWrite((tx) => write(tx, variables), onCommit).catch(showSaveError);
+  };
+}
+
 /**
- * Like `useLocalMutation`, for the most frequent taps. On commit, `applyResult` updates the cached
- * data of `queryKey`, so the screen does not wait for a read. It has no pending state to render.
+ * A `useLocalWrite` for the most frequent taps. On commit, `applyResult` updates the cached data of
+ * `queryKey`, so the screen does not wait for a read.
  */
 export function useWriteThrough<Data, Result, Variables>(
   queryKey: readonly unknown[],
   write: (tx: Database, variables: Variables) => Promise<Result>,
   applyResult: (data: Data, result: Result) => Data,
 ): (variables: Variables) => void {
-  const { runWrite, queryClient } = useAccount();
-
-  function updateCache(result: Result): void {
+  const { queryClient } = useAccount();
+  return useLocalWrite(write, (result) => {
     queryClient.setQueryData<Data>(queryKey, (data) => data && applyResult(data, result));
-  }
-
-  return (variables) => {
-    runWrite((tx) => write(tx, variables), updateCache).catch(showSaveError);
-  };
+  });
 }

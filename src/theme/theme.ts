@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
@@ -10,8 +11,15 @@ export interface Theme {
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 
-export function useTheme(): Theme {
+/** The root provides it, so that no other component subscribes to the system's color scheme. */
+export const ThemeContext = createContext(lightTheme);
+
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet for each theme, and returns a hook that gives the current one. */

@@ -68,6 +68,23 @@ export function Screen({
     }),
   } satisfies ScrollView['props'];
 
+  const footerBar = footer && (
+    <View
+      style={[
+        styles.footerBar,
+        isFooterPlain && styles.plainFooter,
+        isFooterPlain && !isOverflowing && styles.hiddenDivider,
+      ]}
+    >
+      <View
+        onLayout={isForm ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
+        style={[styles.column, styles.footer, { marginBottom: bottomInset }]}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+
   return (
     <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
       {header}
@@ -85,23 +102,12 @@ export function Screen({
           {children}
         </View>
       )}
-      {footer && (
-        <KeyboardStickyView
-          enabled={isForm}
-          offset={{ opened: bottomInset - toolbarHeight }}
-          style={[
-            styles.footerBar,
-            isFooterPlain && styles.plainFooter,
-            isFooterPlain && !isOverflowing && styles.hiddenDivider,
-          ]}
-        >
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.column, styles.footer, { marginBottom: bottomInset }]}
-          >
-            {footer}
-          </View>
+      {footerBar && isForm ? (
+        <KeyboardStickyView offset={{ opened: bottomInset - toolbarHeight }}>
+          {footerBar}
         </KeyboardStickyView>
+      ) : (
+        footerBar
       )}
       {layout === 'numberForm' && <KeyboardToolbar />}
     </View>

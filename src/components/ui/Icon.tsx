@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'textMuted',
@@ -32,4 +33,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

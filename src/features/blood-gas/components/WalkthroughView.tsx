@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { Text } from '@/components/ui/Text';
-import { RevealedOption } from '@/features/questions/components/RevealedOption';
+import { RevealableOption } from '@/features/questions/components/RevealableOption';
 import { spacing } from '@/theme/tokens';
 
 import { GasInterpretation } from './GasInterpretation';
@@ -43,20 +42,18 @@ export function WalkthroughView({ walkthrough }: { walkthrough: Walkthrough }) {
         </Text>
       </View>
       <View style={styles.options}>
-        {step.options.map((text, index) =>
-          isAnswered ? (
-            <RevealedOption
-              key={text}
-              index={index}
-              text={text}
-              explanation={index === step.correctIndex ? step.finding.detail : undefined}
-              isCorrect={index === step.correctIndex}
-              isChosen={index === chosenIndex}
-            />
-          ) : (
-            <OptionCard key={text} index={index} text={text} onPress={() => chooseOption(index)} />
-          ),
-        )}
+        {step.options.map((text, index) => (
+          <RevealableOption
+            key={text}
+            index={index}
+            text={text}
+            explanation={index === step.correctIndex ? step.finding.detail : undefined}
+            isRevealed={isAnswered}
+            isCorrect={index === step.correctIndex}
+            isChosen={index === chosenIndex}
+            onChoose={() => chooseOption(index)}
+          />
+        ))}
       </View>
       {isAnswered && step.finding.note ? (
         <Banner tone="primary" icon={Lightbulb} message={step.finding.note} />

@@ -5,21 +5,20 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useLocalMutation } from '@/store/local-data-hooks';
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
 import { CalculatorSheet } from './CalculatorSheet';
 import { QuestionGridSheet } from './QuestionGridSheet';
 import { SubmitExamSheet } from './SubmitExamSheet';
-import { saveExamIndex } from '../db/exam-edits';
 import type { Exam } from '../db/exam-queries';
+import { useMoveToIndex } from '../hooks/use-player-writes';
 import { applyKey, INITIAL_CALCULATOR_STATE } from '../utils/calculator';
 
 /** The player's footer, and the sheets that it opens. */
 export function ExamControls({ exam }: { exam: Exam }) {
   const styles = useThemedStyles();
-  const indexMutation = useLocalMutation(saveExamIndex);
+  const moveToIndex = useMoveToIndex(exam);
   const [openSheet, setOpenSheet] = useState<'grid' | 'calculator' | 'submit' | null>(null);
   // Kept outside its sheet, so that closing the sheet to reread the question loses nothing.
   const [calculatorState, pressCalculatorKey] = useReducer(applyKey, INITIAL_CALCULATOR_STATE);
@@ -28,7 +27,7 @@ export function ExamControls({ exam }: { exam: Exam }) {
 
   function openQuestion(currentIndex: number) {
     closeSheet();
-    indexMutation.mutate({ examId: exam.id, currentIndex });
+    moveToIndex(currentIndex);
   }
 
   return (

@@ -5,7 +5,7 @@ import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/navigation/Header';
 import { FlagButton } from '@/features/questions/components/FlagButton';
-import { useLocalMutation } from '@/store/local-data-hooks';
+import { useLocalWrite } from '@/store/local-data-hooks';
 
 import { ExamControls } from './ExamControls';
 import { ExamQuestion } from './ExamQuestion';
@@ -18,7 +18,7 @@ export function ExamPlayer({ exam, item }: { exam: Exam; item: QuestionItem }) {
   // Releasing the lock rejects if Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const scrollViewRef = useRef<ScrollView>(null);
-  const flag = useLocalMutation(saveExamFlag);
+  const writeFlag = useLocalWrite(saveExamFlag);
 
   const { index, questionId, isFlagged } = item;
   const title = `${index + 1} of ${exam.length}`;
@@ -40,7 +40,7 @@ export function ExamPlayer({ exam, item }: { exam: Exam; item: QuestionItem }) {
           actions={
             <FlagButton
               isFlagged={isFlagged}
-              onPress={() => flag.mutate({ examId: exam.id, questionId, isFlagged: !isFlagged })}
+              onPress={() => writeFlag({ examId: exam.id, questionId, isFlagged: !isFlagged })}
             />
           }
         />

@@ -6,17 +6,17 @@ import { RadioGroup } from '@/components/ui/RadioCard';
 import { Text } from '@/components/ui/Text';
 import { QuestionStem } from '@/features/questions/components/QuestionStem';
 import { hasQuestionChanged } from '@/features/questions/utils/question-changes';
-import { useLocalMutation } from '@/store/local-data-hooks';
+import { useLocalWrite } from '@/store/local-data-hooks';
 
 import { saveCrossOut } from '../db/exam-edits';
 import type { Exam, QuestionItem } from '../db/exam-queries';
-import { useSaveChoice } from '../hooks/use-save-choice';
+import { useSaveChoice } from '../hooks/use-player-writes';
 import { getCrossedOutIndexes } from '../utils/cross-outs';
 
 /** A question whose answer can be changed, and whose key stays hidden. */
 export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem }) {
   const saveChoice = useSaveChoice(exam.id);
-  const crossOut = useLocalMutation(saveCrossOut);
+  const writeCrossOut = useLocalWrite(saveCrossOut);
 
   const { question, answer } = item;
   const hasChanged = answer !== undefined && hasQuestionChanged(question, answer);
@@ -31,12 +31,7 @@ export function ExamQuestion({ exam, item }: { exam: Exam; item: QuestionItem })
     const isCrossedOut = crossedOutIndexes.includes(optionIndex);
     function toggleCrossOut() {
       void selectionAsync();
-      crossOut.mutate({
-        examId: exam.id,
-        question,
-        optionIndex,
-        isCrossedOut: !isCrossedOut,
-      });
+      writeCrossOut({ examId: exam.id, question, optionIndex, isCrossedOut: !isCrossedOut });
     }
     return {
       isCrossedOut,

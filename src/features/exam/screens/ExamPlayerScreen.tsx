@@ -7,7 +7,7 @@ import { ExamLoader } from '../components/ExamLoader';
 import { ExamPlayer } from '../components/ExamPlayer';
 import { MissingExamQuestions } from '../components/MissingExamQuestions';
 import { readCurrentItem } from '../db/exam-queries';
-import { PLAYER_QUERY_NAME } from '../hooks/use-save-choice';
+import { PLAYER_QUERY_NAME } from '../hooks/use-player-writes';
 
 /** An exam in progress stays open after access lapses. Only downloading its questions is locked. */
 export function ExamPlayerScreen() {

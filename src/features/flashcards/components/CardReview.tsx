@@ -1,26 +1,22 @@
-import Check from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 
 import { FlashcardView } from './FlashcardView';
+import { RatingButtons, type RatingCallbacks } from './RatingButtons';
 import type { Flashcard } from '../db/decks';
 import { useCardFlip } from '../hooks/use-card-flip';
-import type { FlashcardRating } from '../utils/schedule';
 
-interface CardReviewProps {
+interface CardReviewProps extends RatingCallbacks {
   header: ReactNode;
   card: Flashcard;
-  onRate: (rating: FlashcardRating) => void;
 }
 
 /** One showing of a card. Give each a new `key`, so that it starts on the front. */
-export function CardReview({ header, card, onRate }: CardReviewProps) {
+export function CardReview({ header, card, ...ratingCallbacks }: CardReviewProps) {
   const [isBackVisible, setIsBackVisible] = useState(false);
   const [hasFlipped, setHasFlipped] = useState(false);
   const flip = useCardFlip((isFlippedToBack) => {
@@ -31,15 +27,7 @@ export function CardReview({ header, card, onRate }: CardReviewProps) {
   const footer = (
     <DoubleTapGuard key={String(hasFlipped)}>
       {hasFlipped ? (
-        <ButtonRow>
-          <Button
-            label="Again"
-            variant="secondary"
-            icon={RotateCcw}
-            onPress={() => onRate('again')}
-          />
-          <Button label="Knew it" icon={Check} onPress={() => onRate('knew')} />
-        </ButtonRow>
+        <RatingButtons flashcardId={card.id} {...ratingCallbacks} />
       ) : (
         <Button label="Show answer" onPress={flip.flipCard} />
       )}

@@ -1,16 +1,12 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 
 import { Header } from '@/components/navigation/Header';
 import { Badge } from '@/components/ui/Badge';
 import { useToday } from '@/lib/use-clock';
-import { useExclusiveMutate } from '@/lib/use-exclusive-mutate';
-import { useLocalMutation } from '@/store/local-data-hooks';
 
 import { CardReview } from './CardReview';
 import { SessionSummary } from './SessionSummary';
 import type { Deck } from '../db/decks';
-import { saveReview } from '../db/review-log';
 import { applyRating, createSession, selectSessionCards } from '../utils/review-session';
 import type { FlashcardRating } from '../utils/schedule';
 
@@ -19,17 +15,14 @@ export function DeckPlayer({ deck }: { deck: Deck }) {
   const [session, setSession] = useState(() =>
     createSession(selectSessionCards(deck.cards, today)),
   );
-  const submitReview = useExclusiveMutate(useLocalMutation(saveReview));
 
   const { queue, cardCount, ratingCount } = session;
   const [card] = queue;
 
-  function rateCard(flashcardId: string, rating: FlashcardRating) {
-    void selectionAsync();
-    submitReview(
-      { flashcardId, rating },
-      { onSuccess: () => setSession(applyRating(session, rating)) },
-    );
+  function showNextCard(rating: FlashcardRating) {
+    const nextSession = applyRating(session, rating);
+    // The summary describes the deck's new schedule, so it waits for the refresh.
+    if (nextSession.queue.length > 0) setSession(nextSession);
   }
 
   if (!card) {
@@ -54,7 +47,8 @@ export function DeckPlayer({ deck }: { deck: Deck }) {
         />
       }
       card={card}
-      onRate={(rating) => rateCard(card.id, rating)}
+      onCommit={showNextCard}
+      onRefresh={(rating) => setSession(applyRating(session, rating))}
     />
   );
 }

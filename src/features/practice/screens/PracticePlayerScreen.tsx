@@ -12,7 +12,7 @@ import { FlagButton } from '@/features/questions/components/FlagButton';
 import { QuestionActions } from '@/features/questions/components/QuestionActions';
 import { QuestionView } from '@/features/questions/components/QuestionView';
 import { goBack } from '@/lib/navigation';
-import { useLocalMutation } from '@/store/local-data-hooks';
+import { useLocalMutation, useLocalWrite } from '@/store/local-data-hooks';
 
 import { LockedNextButton } from '../components/LockedNextButton';
 import { PracticeSessionLoader } from '../components/PracticeSessionLoader';
@@ -35,7 +35,7 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
   const { id: sessionId, source, moduleId, items, currentIndex } = session;
   const scrollViewRef = useRef<ScrollView>(null);
   const { saveChoice, moveToIndex } = usePracticeWrites(sessionId);
-  const toggleFlag = useLocalMutation(togglePracticeFlag);
+  const toggleFlag = useLocalWrite(togglePracticeFlag);
   const finishSession = useLocalMutation(finishPracticeSession);
   const [isLeaving, setIsLeaving] = useState(false);
 
@@ -87,7 +87,7 @@ function PracticePlayer({ session }: { session: PracticeSession }) {
             <>
               <FlagButton
                 isFlagged={isFlagged}
-                onPress={() => toggleFlag.mutate({ sessionId, questionId: question.id })}
+                onPress={() => toggleFlag({ sessionId, questionId: question.id })}
               />
               <QuestionActions questionId={question.id} />
             </>

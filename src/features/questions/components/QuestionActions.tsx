@@ -1,9 +1,9 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useLocalMutation, useLocalQuery } from '@/store/local-data-hooks';
+import { useLocalQuery, useLocalWrite } from '@/store/local-data-hooks';
 
 import { NoteSheet } from './NoteSheet';
 import { readIsBookmarked, saveBookmark } from '../db/bookmark-queries';
@@ -17,27 +17,27 @@ interface QuestionActionsProps {
 }
 
 /** A header's bookmark and note buttons. */
-export function QuestionActions({ questionId }: QuestionActionsProps) {
+export const QuestionActions = memo(function QuestionActions({ questionId }: QuestionActionsProps) {
   return (
     <>
       <BookmarkButton questionId={questionId} />
       <NoteButton key={questionId} questionId={questionId} />
     </>
   );
-}
+});
 
 function BookmarkButton({ questionId }: QuestionActionsProps) {
   const { data: isBookmarked } = useLocalQuery(['isBookmarked', questionId], (db) =>
     readIsBookmarked(db, questionId),
   );
-  const writeBookmark = useLocalMutation(saveBookmark);
+  const writeBookmark = useLocalWrite(saveBookmark);
 
   return (
     <IconButton
       {...(isBookmarked ? ACTIVE_COLORS : INACTIVE_COLORS)}
       icon={Bookmark}
       label={isBookmarked ? 'Remove bookmark' : 'Bookmark question'}
-      onPress={() => writeBookmark.mutate({ questionId, isBookmarked: !isBookmarked })}
+      onPress={() => writeBookmark({ questionId, isBookmarked: !isBookmarked })}
     />
   );
 }

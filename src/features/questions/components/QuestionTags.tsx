@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -6,7 +7,7 @@ import { spacing } from '@/theme/tokens';
 
 import type { Question } from '../db/question-queries';
 
-export function QuestionTags({ question }: { question: Question }) {
+export const QuestionTags = memo(function QuestionTags({ question }: { question: Question }) {
   return (
     <View style={styles.tags}>
       <Badge tone="primary" label={question.moduleName} />
@@ -14,7 +15,7 @@ export function QuestionTags({ question }: { question: Question }) {
       <Badge label={DIFFICULTY_LABELS[question.difficulty]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

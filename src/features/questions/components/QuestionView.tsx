@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Answer } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
-import { OptionCard } from '@/components/ui/OptionCard';
 import { announceAnswerResult } from '@/lib/answer-feedback';
 import { spacing } from '@/theme/tokens';
 
@@ -12,7 +11,7 @@ import { ActiveExamMessage } from './ActiveExamMessage';
 import { QuestionStem } from './QuestionStem';
 import { QuestionTags } from './QuestionTags';
 import { Rationale } from './Rationale';
-import { RevealedOption } from './RevealedOption';
+import { RevealableOption } from './RevealableOption';
 import type { Question } from '../db/question-queries';
 import { hasQuestionChanged } from '../utils/question-changes';
 
@@ -66,20 +65,18 @@ export function QuestionView({ question, answer, onChoose, scrollViewRef }: Ques
       <QuestionTags question={question} />
       <QuestionStem question={question} />
       <View onLayout={scrollToResult} style={styles.options}>
-        {question.options.map((text, index) =>
-          isRevealed ? (
-            <RevealedOption
-              key={index}
-              index={index}
-              text={text}
-              explanation={question.optionExplanations[index]}
-              isCorrect={index === question.correctIndex}
-              isChosen={!hasChanged && index === answer?.chosenIndex}
-            />
-          ) : (
-            <OptionCard key={index} index={index} text={text} onPress={() => chooseOption(index)} />
-          ),
-        )}
+        {question.options.map((text, index) => (
+          <RevealableOption
+            key={index}
+            index={index}
+            text={text}
+            explanation={question.optionExplanations[index]}
+            isRevealed={isRevealed}
+            isCorrect={index === question.correctIndex}
+            isChosen={!hasChanged && index === answer?.chosenIndex}
+            onChoose={() => chooseOption(index)}
+          />
+        ))}
         {isRevealed && <Rationale question={question} isCorrect={answer?.correct} />}
       </View>
     </>

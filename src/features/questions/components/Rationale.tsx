@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -20,6 +21,9 @@ interface RationaleProps {
 }
 
 export function Rationale({ question, isCorrect }: RationaleProps) {
+  // The links start below the visible area, so the rationale's first frame does not wait for them.
+  const areLinksMounted = useDeferredValue(true, false);
+
   return (
     <Animated.View entering={FadeInDown.duration(200)} style={styles.stack}>
       <Card style={styles.stack}>
@@ -35,8 +39,12 @@ export function Rationale({ question, isCorrect }: RationaleProps) {
           <Text key={index}>{paragraph}</Text>
         ))}
       </Card>
-      {question.referenceCardId !== null && <ReferenceLink cardId={question.referenceCardId} />}
-      <ReportButton question={question} />
+      {areLinksMounted && (
+        <>
+          {question.referenceCardId !== null && <ReferenceLink cardId={question.referenceCardId} />}
+          <ReportButton question={question} />
+        </>
+      )}
     </Animated.View>
   );
 }

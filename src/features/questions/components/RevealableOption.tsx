@@ -5,23 +5,28 @@ import { useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { OptionCard } from '@/components/ui/OptionCard';
 
-interface RevealedOptionProps {
+interface RevealableOptionProps {
   index: number;
   text: string;
   explanation?: string;
+  isRevealed: boolean;
   isCorrect: boolean;
   isChosen: boolean;
+  onChoose: () => void;
 }
 
-/** The key and the student's choice show their explanations. The others open on a tap. */
-export function RevealedOption({
+/** Once revealed, the key and the student's choice show their explanations. Others open on a tap. */
+export function RevealableOption({
   explanation,
+  isRevealed,
   isCorrect,
   isChosen,
+  onChoose,
   ...option
-}: RevealedOptionProps) {
+}: RevealableOptionProps) {
   const [isExpanded, setIsExpanded] = useState(false);
 
+  if (!isRevealed) return <OptionCard {...option} onPress={onChoose} />;
   if (isCorrect || isChosen)
     return (
       <OptionCard

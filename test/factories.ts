@@ -36,6 +36,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     onboardedAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     fieldTimestamps: {},
+    restoredAt: null,
     ...overrides,
   };
 }

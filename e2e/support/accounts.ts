@@ -15,13 +15,17 @@ export function generateEmail(): string {
 }
 
 interface AccountOptions {
+  apiUrl?: string;
   isPaid?: boolean;
   profile?: Partial<Profile>;
 }
 
 /** Creates an onboarded account through the API, and returns it with a client that acts for it. */
-export async function createAccount({ isPaid = false, profile }: AccountOptions = {}) {
-  const baseUrl = getApiUrl();
+export async function createAccount({
+  apiUrl: baseUrl = getApiUrl(),
+  isPaid = false,
+  profile,
+}: AccountOptions = {}) {
   const email = generateEmail();
   const session = getResponseData(
     await createClient<paths>({ baseUrl }).POST('/auth/signup', {

@@ -1,6 +1,7 @@
 import { getResponseData, hasErrorCode } from '@/api/api-error';
 import { createAuthenticatedClient } from '@/api/authenticated-client';
 import { type ApiClient, type ApiConnection, createPublicClient } from '@/api/client';
+import type { Session } from '@/api/types';
 import { createDatabase, type Database } from '@/db/connection';
 import { syncRecords } from '@/features/sync/api/sync-records';
 import { createSessionStore } from '@/store/session-store';
@@ -36,12 +37,17 @@ export async function createSyncedPhone({
   const driver = createMemorySqliteDriver();
   const sqlite = await driver.openConnection('phone.db');
   const { db } = await openNodeDatabase({ ...driver, openConnection: async () => sqlite });
-  const session = getResponseData(
-    await createPublicClient(connection).POST('/auth/login', {
-      body: { email, password: PASSWORD },
-    }),
-  );
-  await createSessionStore(secureStorage).getState().saveSession(session);
+
+  async function createSession(): Promise<Session> {
+    const body = { email, password: PASSWORD };
+    const session = getResponseData(
+      await createPublicClient(connection).POST('/auth/login', { body }),
+    );
+    await createSessionStore(secureStorage).getState().saveSession(session);
+    return session;
+  }
+
+  const { userId } = await createSession();
 
   async function launchApp(): Promise<AppProcess> {
     const sessionStore = createSessionStore(secureStorage);
@@ -59,7 +65,7 @@ export async function createSyncedPhone({
           },
         },
         sessionStore,
-        session.userId,
+        userId,
       ),
       db: createDatabase({
         ...sqlite,
@@ -75,6 +81,11 @@ export async function createSyncedPhone({
   }
 
   let currentApp = await launchApp();
+
+  async function signIn(): Promise<void> {
+    await createSession();
+    currentApp = await launchApp();
+  }
 
   /** Runs `task`, which a kill or a network failure may interrupt. Any other error is thrown. */
   async function runTask(task: (app: AppProcess) => Promise<void>): Promise<void> {
@@ -99,7 +110,7 @@ export async function createSyncedPhone({
     });
 
   await runSync();
-  return { db, clockOffsetMs: 0, isOnline: true, runTask, runSync };
+  return { db, clockOffsetMs: 0, isOnline: true, signIn, runTask, runSync };
 }
 
 export type Phone = Awaited<ReturnType<typeof createSyncedPhone>>;

@@ -7,6 +7,7 @@ import { startDevServer } from './start-dev-server.ts';
 
 const [contentDirectory = CONTENT_DIRECTORY] = process.argv.slice(2);
 const databaseUrl = await createScratchDatabase();
+console.log(`Database: ${databaseUrl}`);
 
 process.on('SIGTERM', () => void dropDatabase(databaseUrl).finally(() => process.exit()));
 

@@ -49,3 +49,17 @@ it('delivers a new edit to a phone whose content version is ahead of the backup'
 it('revokes the sessions that the backup holds', async () => {
   expect((await earlierSession.client.get('/profile')).status).toBe(401);
 });
+
+it('reports the restore in the profile', async () => {
+  expect((await client.get('/profile')).body.restoredAt).toEqual(expect.any(String));
+});
+
+it('keeps reporting the restore after a phone pushes its earlier profile', async () => {
+  const { body: profile } = await client.get('/profile');
+
+  const { body } = await client
+    .put('/profile')
+    .send({ ...profile, restoredAt: null, updatedAt: '2027-03-01T15:00:00.000Z' });
+
+  expect(body.restoredAt).toBe(profile.restoredAt);
+});

@@ -66,6 +66,7 @@ it('reads the profile that 1.0.0 stored', async () => {
       onboardedAt: '2027-03-01T15:00:00.000Z',
       updatedAt: '2027-03-02T15:00:00.000Z',
       fieldTimestamps: {},
+      restoredAt: null,
     },
   ]);
 });

@@ -28,6 +28,7 @@ export const profiles = sqliteTable('profiles', {
   onboardedAt: text(),
   updatedAt: text().notNull(),
   fieldTimestamps: createJsonColumn<Profile['fieldTimestamps']>().notNull().default({}),
+  restoredAt: text(),
 });
 
 export const answers = sqliteTable(

@@ -85,6 +85,8 @@ export const profiles = pgTable('profiles', {
     .notNull()
     .default(sql`'epoch'`),
   fieldTimestamps: jsonb().$type<Record<string, string>>().notNull().default({}),
+  /** Set only by sql/after-restore.sql. */
+  restoredAt: isoTimestamp(),
 });
 
 export const entitlements = pgTable('entitlements', {

@@ -22,7 +22,13 @@ export const profileUpdateSchema = editableFieldsSchema.extend({
 });
 
 export const profileSchema = profileUpdateSchema
-  .extend({ userId: z.uuid(), email: z.string() })
+  .extend({
+    userId: z.uuid(),
+    email: z.string(),
+    restoredAt: timestampSchema.nullable().meta({
+      description: 'When a backup was last restored. If it changes, push every record again.',
+    }),
+  })
   .meta({ id: 'Profile' });
 
 export type FieldName = z.infer<typeof fieldNameSchema>;

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gt, isNotNull, ne } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, isNotNull, ne, sql } from 'drizzle-orm';
 
 import type { RecordKind } from '@/api/types';
 import { countWhere } from '@/db/aggregates';
@@ -49,6 +49,15 @@ export async function readQueuedProfile(db: Database) {
     .innerJoin(profiles, eq(profiles.userId, syncQueue.recordKey))
     .where(eq(syncQueue.kind, 'profile'));
   return queuedProfile;
+}
+
+/** Queues the profile and every stored record. */
+export async function queueAllRecords(tx: Database): Promise<void> {
+  for (const [kind, { table, keyColumn }] of Object.entries(syncedTables)) {
+    await tx.run(
+      sql`replace into sync_queue (kind, record_key) select ${kind}, ${keyColumn} from ${table}`,
+    );
+  }
 }
 
 export async function deleteQueueEntries(db: Database, entryIds: number[]): Promise<void> {

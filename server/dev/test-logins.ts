@@ -39,7 +39,7 @@ async function seedPaidAccount(tx: Database, userId: string, now: Date): Promise
     .where(and(eq(questions.isRetired, false), arrayContains(questions.tracks, [HISTORY_TRACK])))
     // Mixes the modules, in the same order on every machine.
     .orderBy(sql`md5(${questions.id})`);
-  const rejected = await pushRecords(tx, userId, generateHistory(bank, now));
+  const { rejected } = await pushRecords(tx, userId, generateHistory(bank, now));
   if (rejected.length > 0)
     throw new Error(`generateHistory returned invalid records: ${JSON.stringify(rejected)}`);
 }

@@ -12,6 +12,8 @@ export interface AppLink {
 
 const APP_LINKS: AppLink[] = [{ label: 'Open Eupnea', baseUrl: 'eupnea://' }];
 
+const BYTES_PER_MEGABYTE = 1_000_000;
+
 const requestCountSchema = z.coerce.number().int().min(1);
 
 const databaseEnvironmentSchema = z.object({
@@ -32,6 +34,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   RATE_LIMIT_LOGINS_PER_EMAIL: requestCountSchema.default(100),
   RATE_LIMIT_MAILS_PER_IP: requestCountSchema.default(120),
   RATE_LIMIT_MAILS_PER_EMAIL: requestCountSchema.default(5),
+  DAILY_MEGABYTES_PER_USER: z.coerce.number().int().min(1).default(1000),
 });
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
@@ -58,6 +61,7 @@ export function parseConfig(environment: Environment) {
     port: data.PORT,
     logLevel: data.LOG_LEVEL,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    dailyBytesPerUser: data.DAILY_MEGABYTES_PER_USER * BYTES_PER_MEGABYTE,
     rateLimits: {
       signupsPerIp: data.RATE_LIMIT_SIGNUPS_PER_IP,
       loginsPerIp: data.RATE_LIMIT_LOGINS_PER_IP,

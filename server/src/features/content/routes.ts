@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.ts';
 import { cursorQuerySchema } from '../../lib/field-schemas.ts';
+import { meterTransfer } from '../rate-limit/transfer-quota.ts';
 import { readContentAccess } from './content-access.ts';
 import { getGzippedFullDownload } from './full-download-cache.ts';
 import { buildEmptyUpdate, readContentUpdate } from './read-content-update.ts';
@@ -15,15 +16,17 @@ const getContentRoute = defineRoute(
     summary: 'Download the content that changed after a version; locked items come as previews',
     request: z.object({ query: cursorQuerySchema }),
     response: contentUpdateSchema,
+    errorCodes: ['rate_limited'],
   },
-  async ({ db, auth, query }, res) => {
+  async ({ config, db, auth, query }, res) => {
     const { version, hasFullAccess } = await readContentAccess(db, auth.userId);
     if (query.since === version) {
       res.json(buildEmptyUpdate(version, hasFullAccess));
       return;
     }
     if (query.since > 0 || !res.req.acceptsEncodings('gzip')) {
-      res.json(await readContentUpdate(db, query.since, hasFullAccess));
+      const readUpdate = () => readContentUpdate(db, query.since, hasFullAccess);
+      res.json(await meterTransfer(config, auth.userId, readUpdate));
       return;
     }
     const gzippedBody = await getGzippedFullDownload(db, version, hasFullAccess);

@@ -1,6 +1,10 @@
 import { createHmac } from 'node:crypto';
 
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import type { Config } from '../../config.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -34,14 +38,10 @@ function hashSubject({ config }: Dependencies, subject: string): string {
     .digest('hex');
 }
 
-/** Counts one request by `subject`, and throws `rate_limited` if it exceeds the limit `name`. */
-export async function consumeRateLimit(
-  dependencies: Dependencies,
-  name: RateLimitName,
-  subject: string,
-): Promise<void> {
+/** Throws `rate_limited` if `key` has no point left in `limiter`. */
+export async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
-    await createLimiter(dependencies, name).consume(hashSubject(dependencies, subject));
+    await limiter.consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     const delaySeconds = Math.ceil(error.msBeforeNext / 1000);
@@ -49,6 +49,15 @@ export async function consumeRateLimit(
       'Retry-After': String(delaySeconds),
     });
   }
+}
+
+/** Counts one request by `subject`, and throws `rate_limited` if it exceeds the limit `name`. */
+export async function consumeRateLimit(
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  await consumePoint(createLimiter(dependencies, name), hashSubject(dependencies, subject));
 }
 
 export async function resetRateLimit(

@@ -35,12 +35,12 @@ async function incrementRevision(tx: Database, userId: string): Promise<number> 
   return user.revision;
 }
 
-/** Stores the valid records of `batch` under one new revision, and returns the invalid ones. */
+/** Stores the valid records of `batch` under one new revision. */
 export async function pushRecords(
   db: Database,
   userId: string,
   batch: Partial<Record<RecordKind, unknown[]>>,
-): Promise<RejectedRecord[]> {
+): Promise<{ accepted: object[]; rejected: RejectedRecord[] }> {
   const groups = recordKindSchema.options.map((kind) => validateRecords(kind, batch[kind] ?? []));
   const acceptedGroups = groups.filter(({ accepted }) => accepted.length > 0);
 
@@ -53,5 +53,8 @@ export async function pushRecords(
       }
     });
   }
-  return groups.flatMap(({ rejected }) => rejected);
+  return {
+    accepted: groups.flatMap(({ accepted }) => accepted),
+    rejected: groups.flatMap(({ rejected }) => rejected),
+  };
 }

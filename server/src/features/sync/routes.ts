@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.ts';
 import { cursorQuerySchema } from '../../lib/field-schemas.ts';
+import { meterTransfer } from '../rate-limit/transfer-quota.ts';
 import { pullRecords } from './pull-records.ts';
 import { pushRecords } from './push-records.ts';
 import {
@@ -30,9 +31,11 @@ const pushRoute = defineRoute(
     request: z.object({ body: pushBodySchema }),
     documentedBody: recordBatchSchema.partial().meta({ id: 'RecordBatch' }),
     response: z.object({ rejected: z.array(rejectedRecordSchema) }),
+    errorCodes: ['rate_limited'],
   },
-  async ({ db, auth, body }, res) => {
-    res.json({ rejected: await pushRecords(db, auth.userId, body) });
+  async ({ config, db, auth: { userId }, body }, res) => {
+    const { rejected } = await meterTransfer(config, userId, () => pushRecords(db, userId, body));
+    res.json({ rejected });
   },
 );
 
@@ -44,9 +47,10 @@ const pullRoute = defineRoute(
     summary: 'Read one page of the records stored after a revision',
     request: z.object({ query: cursorQuerySchema }),
     response: recordPageSchema,
+    errorCodes: ['rate_limited'],
   },
-  async ({ db, auth, query }, res) => {
-    res.json(await pullRecords(db, auth.userId, query.since));
+  async ({ config, db, auth: { userId }, query }, res) => {
+    res.json(await meterTransfer(config, userId, () => pullRecords(db, userId, query.since)));
   },
 );
 

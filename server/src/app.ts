@@ -16,7 +16,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable('etag');
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger));
-  app.use(helmet());
+  // Helmet's other headers apply to pages, and would be most of a small JSON response.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xPoweredBy());
   app.use(compression());
   app.use((_req, res, next) => {
     // Responses depend on a token or a link code, and a device's HTTP cache outlives an account.
@@ -25,7 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
   });
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
-  app.get(LANDING_PAGE_PATH, createLandingPageHandler(dependencies.config.appLinks));
+  app.get(LANDING_PAGE_PATH, helmet(), createLandingPageHandler(dependencies.config.appLinks));
   for (const { operation, handleRequest } of routes) {
     app[operation.method](operation.path, (req, res) => handleRequest(dependencies, req, res));
   }

@@ -107,6 +107,14 @@ describe('push', () => {
     expect(page.examSessions).toMatchObject([{ status }]);
   });
 
+  it('truncates a timestamp to milliseconds', async () => {
+    const answer = buildAnswer({ answeredAt: '2999-12-31T23:59:59.9999999Z' });
+
+    const page = await pushThenPull({ answers: [answer] });
+
+    expect(page.answers).toMatchObject([{ answeredAt: '2999-12-31T23:59:59.999Z' }]);
+  });
+
   it('lists an invalid record with its index and field', async () => {
     const { client } = await createFreeUser();
 

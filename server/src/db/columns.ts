@@ -3,6 +3,8 @@ import { customType } from 'drizzle-orm/pg-core';
 /** A `timestamptz` that reads and writes ISO 8601 strings, as the API does. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp with time zone',
+  // PostgreSQL would round a finer fraction, possibly into a year that the API refuses.
+  toDriver: (value) => new Date(value).toISOString(),
   fromDriver: (value) => new Date(value).toISOString(),
 });
 

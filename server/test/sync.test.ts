@@ -127,6 +127,32 @@ describe('push', () => {
     ]);
   });
 
+  it('explains only the first ten invalid records of a kind', async () => {
+    const { client } = await createFreeUser();
+    const invalidAnswers = Array.from({ length: 11 }, () => buildAnswer({ chosenIndex: -1 }));
+
+    const { body } = await client
+      .post('/sync')
+      .send({ answers: [...invalidAnswers, buildAnswer()] });
+
+    expect(body.rejected.slice(9)).toMatchObject([
+      { index: 9, message: expect.stringMatching(/^chosenIndex: /) },
+      { index: 10, message: 'Invalid record' },
+    ]);
+  });
+
+  it('rejects 186 crossed-out questions without listing an issue for each', async () => {
+    const { client } = await createFreeUser();
+    const entries = Array.from({ length: 186 }, (_, index) => [`question-${index}`, null]);
+    const exam = buildExamSession({ crossedOutOptions: Object.fromEntries(entries) });
+
+    const { body } = await client.post('/sync').send({ examSessions: [exam] });
+
+    expect(body.rejected).toMatchObject([
+      { message: 'crossedOutOptions: Expected at most 185 keys' },
+    ]);
+  });
+
   it('stores the records behind an invalid one', async () => {
     const answer = buildAnswer();
 

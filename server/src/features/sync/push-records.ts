@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
 
 import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/accounts.ts';
@@ -12,12 +13,20 @@ import {
   type RejectedRecord,
 } from './schemas.ts';
 
+/** Listing every issue of 1,000 invalid exams would block the process for seconds. */
+const MAX_EXPLAINED_REJECTION_COUNT = 10;
+
 /** Validates each record on its own, so that an invalid one does not block the others. */
 function validateRecords(kind: RecordKind, records: unknown[]) {
+  const schema = recordBatchSchema.shape[kind].element;
   const accepted: Record<string, unknown>[] = [];
   const rejected: RejectedRecord[] = [];
   for (const [index, record] of records.entries()) {
-    const result = recordBatchSchema.shape[kind].element.safeParse(record);
+    if (rejected.length >= MAX_EXPLAINED_REJECTION_COUNT && !z.validate(schema, record)) {
+      rejected.push({ kind, index, message: 'Invalid record' });
+      continue;
+    }
+    const result = schema.safeParse(record);
     if (result.success) accepted.push(result.data);
     else rejected.push({ kind, index, message: formatIssues(result.error).join('; ') });
   }

@@ -60,6 +60,16 @@ const crossOutSchema = z.object({
   optionIndexes: z.array(optionIndexSchema).max(MAX_OPTION_COUNT),
 });
 
+/** Counts the keys first, because zod reports every invalid entry of a record before refining it. */
+const crossOutsByIdSchema = z.preprocess(
+  (value, context) => {
+    if (value instanceof Object && Object.keys(value).length > MAX_EXAM_LENGTH)
+      context.addIssue(`Expected at most ${MAX_EXAM_LENGTH} keys`);
+    return value;
+  },
+  z.record(contentIdSchema, crossOutSchema),
+);
+
 const examSessionSchema = z.object({
   id: z.uuid(),
   track: trackSchema,
@@ -76,13 +86,7 @@ const examSessionSchema = z.object({
     .default([])
     .meta({ description: 'The section of each question when the exam started.' }),
   flags: examQuestionIdsSchema,
-  crossedOutOptions: z
-    .record(contentIdSchema, crossOutSchema)
-    .refine(
-      (indexesById) => Object.keys(indexesById).length <= MAX_EXAM_LENGTH,
-      `Expected at most ${MAX_EXAM_LENGTH} keys`,
-    )
-    .default({}),
+  crossedOutOptions: crossOutsByIdSchema.default({}),
   currentIndex: z.int().min(0).lt(MAX_EXAM_LENGTH),
   status: z.enum(EXAM_STATUSES),
   scorePct: z.number().min(0).max(100).nullable(),

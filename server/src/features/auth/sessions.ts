@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne, notInArray, sql } from 'drizzle-orm';
 
 import type { Config } from '../../config.ts';
 import type { Database } from '../../db/connection.ts';
@@ -9,6 +9,8 @@ import { type AccessClaims, signAccessToken } from './access-tokens.ts';
 import { generateToken, hashToken } from './opaque-tokens.ts';
 
 const REFRESH_TOKEN_LIFETIME = '180 days';
+/** Bounds the rows that repeated refreshes with one token can create. */
+const MAX_SUCCESSOR_COUNT = 50;
 
 export interface SessionGrant extends AccessClaims {
   refreshToken: string;
@@ -69,13 +71,21 @@ export function rotateRefreshToken(
     const [token] = await selectSessionId(tx, tokenHash);
     if (!session || !token) return null;
 
+    const recentSuccessors = tx
+      .select({ tokenHash: refreshTokens.tokenHash })
+      .from(refreshTokens)
+      .where(
+        and(eq(refreshTokens.sessionId, session.id), eq(refreshTokens.parentTokenHash, tokenHash)),
+      )
+      .orderBy(desc(refreshTokens.expiresAt))
+      .limit(MAX_SUCCESSOR_COUNT - 1);
     await tx
       .delete(refreshTokens)
       .where(
         and(
           eq(refreshTokens.sessionId, session.id),
           ne(refreshTokens.tokenHash, tokenHash),
-          sql`${refreshTokens.parentTokenHash} is distinct from ${tokenHash}`,
+          notInArray(refreshTokens.tokenHash, recentSuccessors),
         ),
       );
     const successor = await issueRefreshToken(tx, session.id, tokenHash);

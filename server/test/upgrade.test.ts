@@ -8,6 +8,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../dev/database-admin.ts';
 import journal from '../migrations/meta/_journal.json' with { type: 'json' };
 import { connectDatabase, type Database, migrateDatabase } from '../src/db/connection.ts';
+import { readEntitlement } from '../src/features/entitlement/entitlements.ts';
 import { readProfile } from '../src/features/profile/profiles.ts';
 import { createLogger } from '../src/lib/logger.ts';
 import { MIGRATIONS_DIRECTORY } from '../src/lib/paths.ts';
@@ -74,4 +75,16 @@ it('reads the profile that 1.0.0 stored', async () => {
     fieldTimestamps: {},
     restoredAt: null,
   });
+});
+
+it.each([
+  ['infinity', true],
+  ['-infinity', false],
+])('reads an entitlement that was stored with the expiry %s', async (expiresAt, isActive) => {
+  const db = await createReleasedDatabase();
+  await db.$client.query('update entitlements set expires_at = $1', [expiresAt]);
+
+  await migrateDatabase(db);
+
+  expect(await readEntitlement(db, USER_ID)).toMatchObject({ active: isActive, expiresAt: null });
 });

@@ -89,9 +89,13 @@ export const profiles = pgTable('profiles', {
   restoredAt: isoTimestamp(),
 });
 
-export const entitlements = pgTable('entitlements', {
-  userId: createUserIdColumn().primaryKey(),
-  active: boolean().notNull().default(true),
-  plan: planEnum(),
-  expiresAt: isoTimestamp(),
-});
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    userId: createUserIdColumn().primaryKey(),
+    active: boolean().notNull().default(true),
+    plan: planEnum(),
+    expiresAt: isoTimestamp(),
+  },
+  (table) => [check('expires_at_is_a_date_or_null_for_never', sql`isfinite(${table.expiresAt})`)],
+);

@@ -15,17 +15,18 @@ import {
 } from '@/db/question-conditions';
 import { questions } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
-import { selectFromLastAnswer } from '@/features/questions/db/status-conditions';
+import { isLastAnswer } from '@/features/questions/db/status-conditions';
 
 export function readCandidates(db: Database, scope: QuestionScope, filters: QuestionFilters) {
   return db
     .select({
       id: questions.id,
       blueprint: questions.blueprint,
-      lastAnsweredAt: selectFromLastAnswer(answers.answeredAt),
-      isLastCorrect: selectFromLastAnswer(answers.correct),
+      lastAnsweredAt: answers.answeredAt,
+      isLastCorrect: answers.correct,
     })
     .from(questions)
+    .leftJoin(answers, isLastAnswer)
     .where(and(isQuestionInScope(scope), not(isInActiveExam), matchFilters(filters)));
 }
 

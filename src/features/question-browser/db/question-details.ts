@@ -5,7 +5,7 @@ import { isQuestionCurrent } from '@/db/question-conditions';
 import { questions } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
 import { readQuestions } from '@/features/questions/db/question-queries';
-import { selectFromLastAnswer, STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
+import { isLastAnswer, STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
 
 /** Returns null for an unknown id. `question` is undefined until its body is downloaded. */
 export async function readQuestionDetails(db: Database, questionId: string) {
@@ -17,7 +17,7 @@ export async function readQuestionDetails(db: Database, questionId: string) {
       lastAnswer: answers,
     })
     .from(questions)
-    .leftJoin(answers, eq(answers.id, selectFromLastAnswer(answers.id)))
+    .leftJoin(answers, isLastAnswer)
     .where(eq(questions.id, questionId));
   if (!row) return null;
 

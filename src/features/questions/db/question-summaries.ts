@@ -5,7 +5,7 @@ import { isInActiveExam } from '@/db/question-conditions';
 import { modules, questions, questionTexts } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
 
-import { selectFromLastAnswer, STATUS_CONDITIONS } from './status-conditions';
+import { isLastAnswer, STATUS_CONDITIONS } from './status-conditions';
 
 /** The number of code points of a locked question's stem that the server sends. */
 const PREVIEW_LENGTH = 120;
@@ -32,12 +32,13 @@ export function selectQuestionSummaries(db: Database, hasFullAccess: boolean) {
       isInActiveExam,
       isBookmarked: sql`${STATUS_CONDITIONS.bookmarked}`.mapWith(Boolean),
       hasNote: sql`${STATUS_CONDITIONS.noted}`.mapWith(Boolean),
-      isLastCorrect: selectFromLastAnswer(answers.correct),
-      lastAnsweredAt: selectFromLastAnswer(answers.answeredAt),
+      isLastCorrect: answers.correct,
+      lastAnsweredAt: answers.answeredAt,
     })
     .from(questions)
     .innerJoin(questionTexts, eq(questionTexts.id, questions.id))
-    .innerJoin(modules, eq(modules.id, questions.moduleId));
+    .innerJoin(modules, eq(modules.id, questions.moduleId))
+    .leftJoin(answers, isLastAnswer);
 }
 
 export type QuestionSummary = Awaited<ReturnType<typeof selectQuestionSummaries>>[number];

@@ -1,26 +1,27 @@
-import { type GetDecoderResult, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { type SQL, sql } from 'drizzle-orm';
 
-import { answers } from '@/db/schema/records';
 import { isScoredAnswer } from '@/db/scored-answers';
 
 /** An expression on `questions`: `column` of its latest scored answer, or null. */
-export function selectFromLastAnswer<Column extends SQLiteColumn>(
-  column: Column,
-): SQL<GetDecoderResult<Column> | null> {
+function selectFromLastAnswer(column: SQL): SQL {
   return sql`(
     select ${column} from answers
     where answers.question_id = questions.id and ${isScoredAnswer}
     order by answers.answered_at desc, answers.id desc
     limit 1
-  )`.mapWith(column);
+  )`;
 }
+
+/** Joins `answers` to `questions` on the question's latest scored answer. */
+export const isLastAnswer = sql`answers.rowid = ${selectFromLastAnswer(sql`answers.rowid`)}`;
 
 /** Conditions on `questions`, by the student's own records. */
 export const STATUS_CONDITIONS = {
-  missed: sql`${selectFromLastAnswer(answers.correct)} = 0`,
-  bookmarked: sql`questions.id in (select question_id from bookmarks where deleted_at is null)`,
-  noted: sql`questions.id in (select question_id from notes where deleted_at is null)`,
+  missed: sql`${selectFromLastAnswer(sql`answers.correct`)} = 0`,
+  bookmarked: sql`exists (
+    select 1 from bookmarks where question_id = questions.id and deleted_at is null
+  )`,
+  noted: sql`exists (select 1 from notes where question_id = questions.id and deleted_at is null)`,
 };
 
 export type StatusFilter = keyof typeof STATUS_CONDITIONS;

@@ -9,14 +9,11 @@ import {
   type QuestionSummary,
   selectQuestionSummaries,
 } from '@/features/questions/db/question-summaries';
-import { selectFromLastAnswer, STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
+import { STATUS_CONDITIONS } from '@/features/questions/db/status-conditions';
 
 export type ReviewListName = 'missed' | 'bookmarked';
 
-const SORT_TIMESTAMPS = {
-  missed: selectFromLastAnswer(answers.answeredAt),
-  bookmarked: bookmarks.updatedAt,
-};
+const SORT_TIMESTAMPS = { missed: answers.answeredAt, bookmarked: bookmarks.updatedAt };
 
 /** Returns the list's questions on the student's track, the most recently added first. */
 export function readReviewList(

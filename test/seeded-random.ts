@@ -1,4 +1,4 @@
-import type { RandomSource } from '@/lib/arrays';
+import type { RandomSource } from '@/lib/random-draws';
 
 /** A linear congruential generator: the same `seed` always gives the same sequence. */
 export function createSeededRandom(seed: number): RandomSource {

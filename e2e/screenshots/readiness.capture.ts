@@ -1,5 +1,5 @@
 import { getResponseData } from '@/api/api-error';
-import { shuffleItems } from '@/lib/arrays';
+import { shuffleItems } from '@/lib/random-draws';
 import { buildAnswer } from '@test/factories';
 import { createSeededRandom } from '@test/seeded-random';
 

@@ -1,5 +1,14 @@
-import type { RandomSource } from './arrays';
 import { roundDecimal } from './decimals';
+
+/** Returns a number from 0 up to but not including 1, as `Math.random` does. */
+export type RandomSource = () => number;
+
+export function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}
 
 export function drawItem<Item>(random: RandomSource, items: readonly Item[]): Item {
   const item = items[Math.floor(random() * items.length)];

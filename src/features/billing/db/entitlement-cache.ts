@@ -16,9 +16,9 @@ export async function loadEntitlementStore(db: Database) {
 
 export async function cacheEntitlement(
   { db, entitlementStore }: EntitlementCache,
-  checked: Entitlement,
+  checkedEntitlement: Entitlement,
 ): Promise<void> {
-  const entitlement = { ...checked, lastCheckedAt: new Date().toISOString() };
+  const entitlement = { ...checkedEntitlement, lastCheckedAt: new Date().toISOString() };
   entitlementStore.setState({ entitlement });
   await upsertRows(db, entitlements, [entitlement]);
 }

@@ -1,6 +1,5 @@
-import type { RandomSource } from '@/lib/arrays';
 import { isInRange, roundDecimal } from '@/lib/decimals';
-import { drawItem, drawNumber } from '@/lib/random-draws';
+import { drawItem, drawNumber, type RandomSource } from '@/lib/random-draws';
 
 import { type BloodGas, ROOM_AIR_FIO2 } from './blood-gas';
 import { classifyAcidBase } from './classify-acid-base';

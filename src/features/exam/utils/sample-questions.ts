@@ -1,8 +1,9 @@
 import type { BlueprintSection, Track } from '@/api/types';
 import { type Candidate, drawQuestionIds } from '@/features/practice/utils/draw-questions';
-import { type RandomSource, shuffleItems, sumBy } from '@/lib/arrays';
+import { sumBy } from '@/lib/arrays';
 import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
 import { BLUEPRINT_SECTIONS } from '@/lib/labels';
+import { type RandomSource, shuffleItems } from '@/lib/random-draws';
 
 export interface ExamCandidate extends Candidate {
   blueprint: BlueprintSection;

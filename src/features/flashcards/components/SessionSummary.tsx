@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { shuffleItems } from '@/lib/arrays';
 import { formatCount } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
+import { shuffleItems } from '@/lib/random-draws';
 import { useToday } from '@/lib/use-clock';
 
 import type { Deck, Flashcard } from '../db/decks';

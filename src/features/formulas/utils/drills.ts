@@ -1,8 +1,7 @@
 import type { ClinicalDatum } from '@/api/types';
-import type { RandomSource } from '@/lib/arrays';
 import { formatDecimal, formatHundredths, roundDecimal } from '@/lib/decimals';
 import { parseDecimalCandidates } from '@/lib/parse-decimal';
-import { drawItem } from '@/lib/random-draws';
+import { drawItem, type RandomSource } from '@/lib/random-draws';
 
 import { DEFAULT_VALUES } from './default-values';
 import type { Formula } from './formula';

@@ -1,5 +1,4 @@
-import type { RandomSource } from '@/lib/arrays';
-import { formatDecimal, roundSignificant } from '@/lib/decimals';
+import type { RandomSource } from '@/lib/random-draws';
 
 import {
   type ChoiceName,
@@ -7,9 +6,6 @@ import {
   NUMBER_INPUTS,
   type NumberInputName,
 } from './formula-inputs';
-
-/** Decimal places, or significant digits for a value below 1. */
-const OPERAND_PRECISION = 3;
 
 export type WorkingStep = [label: string, expression: string];
 
@@ -74,15 +70,4 @@ export function createGreaterThanConstraint<Name extends NumberInputName>(
     message: `${NUMBER_INPUTS[inputName].label} must be above ${otherLabel}.`,
     isMet: (values) => values[inputName] > values[otherInputName],
   };
-}
-
-function formatOperand(value: number): string {
-  return Math.abs(value) < 1
-    ? formatDecimal(roundSignificant(value, OPERAND_PRECISION))
-    : formatDecimal(value, OPERAND_PRECISION);
-}
-
-/** A template tag that rounds and formats each interpolated number. */
-export function formatMath(parts: TemplateStringsArray, ...numbers: number[]): string {
-  return String.raw({ raw: parts }, ...numbers.map(formatOperand));
 }

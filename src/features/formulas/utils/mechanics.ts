@@ -1,4 +1,4 @@
-import { ML_PER_L, SECONDS_PER_MINUTE } from './ventilation';
+import { ML_PER_L, SECONDS_PER_MINUTE } from '@/lib/units';
 
 /** In mL/cm H₂O. `peepCmH2O` is the total PEEP. */
 export function calculateStaticCompliance(inputs: {

@@ -1,5 +1,5 @@
-export const ML_PER_L = 1000;
-export const SECONDS_PER_MINUTE = 60;
+import { ML_PER_L, SECONDS_PER_MINUTE } from '@/lib/units';
+
 export const CM_PER_INCH = 2.54;
 export const BASE_WEIGHTS_KG = { male: 50, female: 45.5 };
 export const BASE_HEIGHT_INCHES = 60;

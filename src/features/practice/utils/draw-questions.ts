@@ -1,4 +1,4 @@
-import { type RandomSource, shuffleItems } from '@/lib/arrays';
+import { type RandomSource, shuffleItems } from '@/lib/random-draws';
 
 export interface Candidate {
   id: string;

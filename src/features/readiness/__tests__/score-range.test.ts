@@ -1,7 +1,7 @@
 import type { Track } from '@/api/types';
-import type { RandomSource } from '@/lib/arrays';
 import { sumBy } from '@/lib/arrays';
 import { EXAM_BLUEPRINTS } from '@/lib/exam-blueprints';
+import type { RandomSource } from '@/lib/random-draws';
 import { createSeededRandom } from '@test/seeded-random';
 
 import { estimateScoreRange } from '../utils/score-range';

@@ -1,5 +1,5 @@
 import type { Profile } from '@/api/types';
-import { addDays, getLocalDate } from '@/lib/dates';
+import { addDays, getLocalDate, listDates } from '@/lib/dates';
 import type { DatedNotification } from '@/services/notifications';
 
 import { getStreakMessage, getStudyMessage } from './reminder-messages';
@@ -44,8 +44,7 @@ function buildDaySchedule(calendarDate: string, inputs: ScheduleInputs): DatedNo
  * because a repeating notification cannot skip one day.
  */
 export function buildReminderSchedule(inputs: ScheduleInputs, now: Date): DatedNotification[] {
-  const today = getLocalDate(now);
-  return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayOffset) => addDays(today, dayOffset))
+  return listDates(getLocalDate(now), SCHEDULED_DAY_COUNT)
     .flatMap((calendarDate) => buildDaySchedule(calendarDate, inputs))
     .filter(({ date }) => date > now);
 }

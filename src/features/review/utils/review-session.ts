@@ -1,5 +1,5 @@
 import { type Candidate, drawQuestionIds } from '@/features/practice/utils/draw-questions';
-import type { RandomSource } from '@/lib/arrays';
+import type { RandomSource } from '@/lib/random-draws';
 
 const MAX_SESSION_LENGTH = 20;
 

@@ -1,3 +1,5 @@
+import { isInRange } from '@/lib/decimals';
+
 import { type Breath, solveBreath } from './lung-model';
 import {
   formatReadingWithUnit,
@@ -56,7 +58,7 @@ function evaluateGoal(goal: Goal, breath: Breath): GoalResult {
   return {
     label,
     valueText: formatReadingWithUnit(breath, reading),
-    isMet: value >= min && value <= max,
+    isMet: isInRange(value, { min, max }),
   };
 }
 

@@ -1,16 +1,15 @@
 // The steady-state solution of: airway pressure = PEEP + volume / compliance + resistance × flow.
 // Pressures are in cm H₂O, volumes in mL, flows in L/min and times in seconds.
-import type { LabSettings } from './settings';
+import { ML_PER_L, SECONDS_PER_MINUTE } from '@/lib/units';
 
-const ML_PER_LITER = 1000;
-export const SECONDS_PER_MINUTE = 60;
+import type { LabSettings } from './settings';
 
 export function calculateTiming(settings: LabSettings) {
   const { mode, rate, tidalVolume, inspiratoryFlow, pauseTime, resistance, compliance } = settings;
   const cycleTime = SECONDS_PER_MINUTE / rate;
   const flowTime =
     mode === 'volume'
-      ? (SECONDS_PER_MINUTE * tidalVolume) / (ML_PER_LITER * inspiratoryFlow)
+      ? (SECONDS_PER_MINUTE * tidalVolume) / (ML_PER_L * inspiratoryFlow)
       : settings.inspiratoryTime;
   const inspiratoryTime = mode === 'volume' ? flowTime + pauseTime : flowTime;
 
@@ -19,7 +18,7 @@ export function calculateTiming(settings: LabSettings) {
     flowTime,
     inspiratoryTime,
     expiratoryTime: cycleTime - inspiratoryTime,
-    timeConstant: (resistance * compliance) / ML_PER_LITER,
+    timeConstant: (resistance * compliance) / ML_PER_L,
   };
 }
 
@@ -77,7 +76,7 @@ export function solveBreath(settings: LabSettings) {
     drivingPressure,
     autoPeep,
     tidalVolume,
-    minuteVentilation: (tidalVolume * rate) / ML_PER_LITER,
+    minuteVentilation: (tidalVolume * rate) / ML_PER_L,
     /** The E of an I:E ratio of 1:E. */
     expiratoryRatio: timing.expiratoryTime / timing.inspiratoryTime,
   };

@@ -1,3 +1,5 @@
+import { MS_PER_SECOND } from '@/lib/dates';
+
 import { calculateTiming } from './lung-model';
 import {
   type ControlName,
@@ -11,7 +13,8 @@ import {
 const MIN_EXPIRATORY_TIME_MS = 500;
 
 function allowsExhalation(settings: LabSettings): boolean {
-  return Math.round(1000 * calculateTiming(settings).expiratoryTime) >= MIN_EXPIRATORY_TIME_MS;
+  const { expiratoryTime } = calculateTiming(settings);
+  return Math.round(expiratoryTime * MS_PER_SECOND) >= MIN_EXPIRATORY_TIME_MS;
 }
 
 /** Returns the values of the control `name` that leave time to exhale, given the other `settings`. */

@@ -1,4 +1,6 @@
-import { type Breath, calculateDecay, SECONDS_PER_MINUTE, solveBreath } from './lung-model';
+import { SECONDS_PER_MINUTE } from '@/lib/units';
+
+import { type Breath, calculateDecay, solveBreath } from './lung-model';
 import type { LabSettings } from './settings';
 
 const SEGMENTS_PER_PHASE = 20;

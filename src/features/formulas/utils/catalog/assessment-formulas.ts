@@ -3,7 +3,8 @@ import { PACO2_TOLERANCE_MM_HG } from '@/features/blood-gas/utils/expected-compe
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
 import { calculateAnionGap, calculatePackYears } from '../assessment';
-import { defineFormula, formatMath, type WorkingStep } from '../formula';
+import { formatMath } from '../format-math';
+import { defineFormula, type WorkingStep } from '../formula';
 import { CHOICE_INPUTS, type FormulaValues } from '../formula-inputs';
 import {
   BASE_HEIGHT_INCHES,

@@ -6,12 +6,8 @@ import {
   calculatePulmonaryVascularResistance,
   calculateSystemicVascularResistance,
 } from '../circulation';
-import {
-  defineFormula,
-  formatMath,
-  createGreaterThanConstraint,
-  type WorkingStep,
-} from '../formula';
+import { formatMath } from '../format-math';
+import { createGreaterThanConstraint, defineFormula, type WorkingStep } from '../formula';
 
 function listResistanceSteps(
   inletMmHg: number,

@@ -1,14 +1,15 @@
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
+import { ML_PER_L, SECONDS_PER_MINUTE } from '@/lib/units';
 
-import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
+import { formatMath } from '../format-math';
+import { createGreaterThanConstraint, defineFormula } from '../formula';
 import {
   calculateAirwayResistance,
   calculateDynamicCompliance,
   calculateStaticCompliance,
   calculateTimeConstant,
 } from '../mechanics';
-import { ML_PER_L, SECONDS_PER_MINUTE } from '../ventilation';
 
 export const MECHANICS_FORMULAS = [
   defineFormula({

@@ -1,6 +1,7 @@
 import { drawItem, drawNumber } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
+import { formatMath } from '../format-math';
+import { createGreaterThanConstraint, defineFormula } from '../formula';
 import {
   calculateArterialOxygenContent,
   calculateShuntFraction,

@@ -1,9 +1,9 @@
 import { ROOM_AIR_FIO2 } from '@/features/blood-gas/utils/blood-gas';
 import { calculatePfRatio } from '@/features/blood-gas/utils/equations';
-import type { RandomSource } from '@/lib/arrays';
-import { drawItem, drawNumber } from '@/lib/random-draws';
+import { drawItem, drawNumber, type RandomSource } from '@/lib/random-draws';
 
-import { defineFormula, formatMath, type WorkingStep } from '../formula';
+import { formatMath } from '../format-math';
+import { defineFormula, type WorkingStep } from '../formula';
 import {
   type AlveolarGasInputs,
   calculateAlveolarArterialGradient,

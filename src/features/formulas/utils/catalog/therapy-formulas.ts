@@ -1,8 +1,10 @@
 import { ROOM_AIR_FIO2 } from '@/features/blood-gas/utils/blood-gas';
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
+import { MINUTES_PER_HOUR } from '@/lib/units';
 
-import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
+import { formatMath } from '../format-math';
+import { createGreaterThanConstraint, defineFormula } from '../formula';
 import { CHOICE_INPUTS } from '../formula-inputs';
 import {
   calculateAirEntrainmentTotalFlow,
@@ -12,8 +14,6 @@ import {
   CYLINDER_FACTORS_L_PER_PSIG,
   MG_PER_ML_PER_PERCENT,
 } from '../therapy';
-
-const MINUTES_PER_HOUR = 60;
 
 /** The rounded air-to-oxygen ratios that students memorize, by FiO₂. */
 const MEMORIZED_AIR_RATIOS = new Map([

@@ -1,7 +1,9 @@
 import { formatDecimal } from '@/lib/decimals';
 import { drawItem, drawNumber } from '@/lib/random-draws';
+import { ML_PER_L, SECONDS_PER_MINUTE } from '@/lib/units';
 
-import { defineFormula, formatMath, createGreaterThanConstraint } from '../formula';
+import { formatMath } from '../format-math';
+import { createGreaterThanConstraint, defineFormula } from '../formula';
 import {
   calculateAlveolarVentilation,
   calculateDeadSpaceFraction,
@@ -9,8 +11,6 @@ import {
   calculateMinuteVentilation,
   calculateRapidShallowBreathingIndex,
   calculateRateForTargetPaco2,
-  ML_PER_L,
-  SECONDS_PER_MINUTE,
 } from '../ventilation';
 
 export const VENTILATION_FORMULAS = [

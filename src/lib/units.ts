@@ -1,0 +1,3 @@
+export const ML_PER_L = 1000;
+export const SECONDS_PER_MINUTE = 60;
+export const MINUTES_PER_HOUR = 60;

@@ -5,6 +5,7 @@ export interface NumberRange {
 }
 
 const MAX_DECIMAL_PLACES = 6;
+const RELIABLE_DIGIT_COUNT = 12;
 const decimalFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: MAX_DECIMAL_PLACES });
 
 export function isInRange(value: number, { min, max }: NumberRange): boolean {
@@ -15,10 +16,15 @@ export function roundSignificant(value: number, digitCount: number): number {
   return Number(value.toPrecision(digitCount));
 }
 
+/** Returns 0.3 for `0.1 + 0.2`. */
+export function removeBinaryError(value: number): number {
+  return roundSignificant(value, RELIABLE_DIGIT_COUNT);
+}
+
 export function roundDecimal(value: number, decimalPlaces: number): number {
   const scale = 10 ** decimalPlaces;
-  // The inner rounding removes the binary error that would round 1.005 down.
-  return Math.round(roundSignificant(value * scale, 12)) / scale;
+  // The binary error of the product would round 1.005 down.
+  return Math.round(removeBinaryError(value * scale)) / scale;
 }
 
 /** Rounds, drops trailing zeros and groups thousands: "7.5", "2,200", "−3". */

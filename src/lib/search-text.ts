@@ -1,5 +1,9 @@
 /** A run of printable ASCII, whose length normalizing preserves, or any other single code point. */
 const CHUNK_PATTERN = /[ -~]+|[^ -~]/gu;
+/** The soft hyphens, zero-width characters and direction marks that pasted text can hold. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+/** A zero typed for the letter O of a formula, as in "sp02" or "hc03". */
+const MISTYPED_OXYGEN_PATTERN = /([a-z])0(?=[23])/g;
 
 /** Folds case, accents, subscripts and typographic punctuation: "HCO₃⁻" becomes "hco3-". */
 export function normalizeSearchText(text: string): string {
@@ -7,13 +11,17 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/[‘’ʼ]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[−–—‐]/g, '-');
 }
 
 export function splitSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return normalizeSearchText(query)
+    .replace(MISTYPED_OXYGEN_PATTERN, '$1o')
+    .split(/\s+/)
+    .filter(Boolean);
 }
 
 /** From `start` up to but not including `end`, in UTF-16 code units. */

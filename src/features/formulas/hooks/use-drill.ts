@@ -1,9 +1,13 @@
 import { useState } from 'react';
 
 import { announceAnswerResult } from '@/lib/answer-feedback';
-import { parseDecimalCandidates } from '@/lib/parse-decimal';
 
-import { drawNextFormula, generateDrill, isDrillAnswerCorrect } from '../utils/drills';
+import {
+  drawNextFormula,
+  generateDrill,
+  isDrillAnswerCorrect,
+  parseAnswerCandidates,
+} from '../utils/drills';
 import type { Formula } from '../utils/formula';
 import { appendUnit, solveFormula } from '../utils/solve-formula';
 
@@ -20,7 +24,7 @@ export function useDrill(selectedFormula: Formula | undefined) {
   const [results, setResults] = useState<boolean[]>([]);
 
   const solution = solveFormula(drill.formula, drill.values);
-  const isAnswerValid = parseDecimalCandidates(answerText).length > 0;
+  const isAnswerValid = parseAnswerCandidates(drill.formula, answerText).length > 0;
 
   function recordOutcome(newOutcome: DrillOutcome) {
     const isCorrect = newOutcome === 'correct';

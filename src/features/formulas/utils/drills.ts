@@ -1,6 +1,6 @@
 import type { ClinicalDatum } from '@/api/types';
 import { formatDecimal, formatHundredths, roundDecimal } from '@/lib/decimals';
-import { parseDecimalCandidates } from '@/lib/parse-decimal';
+import { parseDecimalCandidates, parsePercentCandidates } from '@/lib/parse-decimal';
 import { drawItem, type RandomSource } from '@/lib/random-draws';
 
 import { DEFAULT_VALUES } from './default-values';
@@ -59,12 +59,21 @@ function matchesResult(answer: number, result: number, decimalPlaces: number): b
   );
 }
 
+/** Returns every number that `answerText` can mean. It may repeat the result's prefix and unit. */
+export function parseAnswerCandidates(formula: Formula, answerText: string): number[] {
+  const { resultPrefix = '', unit, isFraction } = formula;
+  const text = answerText.trim();
+  const numberText = text.startsWith(resultPrefix) ? text.slice(resultPrefix.length) : text;
+  const candidates = parseDecimalCandidates(numberText, unit);
+  return isFraction ? [...candidates, ...parsePercentCandidates(numberText)] : candidates;
+}
+
 /** An ambiguous `answerText`, such as "1,360", is correct if either of its candidates is. */
 export function isDrillAnswerCorrect({ formula, values }: Drill, answerText: string): boolean {
   const results = [formula.calculateResult(values)];
   if (formula.calculateAlternativeResult) results.push(formula.calculateAlternativeResult(values));
 
-  return parseDecimalCandidates(answerText).some((answer) =>
+  return parseAnswerCandidates(formula, answerText).some((answer) =>
     results.some((result) => matchesResult(answer, result, formula.decimalPlaces)),
   );
 }

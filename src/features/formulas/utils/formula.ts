@@ -26,6 +26,8 @@ interface FormulaDefinition<Values, DrawnValues> {
   /** Precedes the result, as "1:" does in a ratio. */
   resultPrefix?: string;
   decimalPlaces: number;
+  /** Whether the result runs up to 1.0, so that a drill also accepts it as a percentage. */
+  isFraction?: boolean;
   normalRange?: string;
   /** The convention, or how to use the result. */
   note: string;

@@ -1,5 +1,10 @@
 import { formatHundredths } from '@/lib/decimals';
-import { type NumberInput, type ParsedNumberInput, parseNumberInput } from '@/lib/number-input';
+import {
+  listCompletions,
+  type NumberInput,
+  type ParsedNumberInput,
+  parseNumberInput,
+} from '@/lib/number-input';
 
 import { DEFAULT_VALUES } from './default-values';
 import type { Formula } from './formula';
@@ -40,9 +45,12 @@ export function parseFormulaForm(
   const constraint = formula.constraints?.find(({ isMet }) => !isMet(values));
   if (!constraint) return { fields, values };
 
+  const { inputName, message, isMet } = constraint;
+  const completions = listCompletions(texts[inputName] ?? '', getNumberInput(inputName, choices));
+  const isIncomplete = completions.some((value) => isMet({ ...values, [inputName]: value }));
   return {
     fields: fields.map((field) =>
-      field.name === constraint.inputName ? { ...field, error: constraint.message } : field,
+      field.name === inputName ? { ...field, error: message, isIncomplete } : field,
     ),
     values: null,
   };

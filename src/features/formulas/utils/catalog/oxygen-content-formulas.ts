@@ -51,6 +51,7 @@ export const OXYGEN_CONTENT_FORMULAS = [
     keywords: 'Qs/Qt venous admixture',
     equation: '(CcO₂ − CaO₂) ÷ (CcO₂ − CvO₂)',
     decimalPlaces: 2,
+    isFraction: true,
     normalRange: 'About 0.02–0.05',
     note: 'CcO₂, CaO₂ and CvO₂ are the oxygen contents of end-capillary, arterial and mixed venous blood.',
     inputNames: [
@@ -63,7 +64,6 @@ export const OXYGEN_CONTENT_FORMULAS = [
       createGreaterThanConstraint('arterialOxygenContentMlPerDl', 'venousOxygenContentMlPerDl'),
     ],
     calculateResult: calculateShuntFraction,
-    calculateAlternativeResult: (values) => 100 * calculateShuntFraction(values),
     listSteps: ({
       capillaryOxygenContentMlPerDl: capillary,
       arterialOxygenContentMlPerDl: arterial,

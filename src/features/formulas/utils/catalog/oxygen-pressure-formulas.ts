@@ -132,6 +132,7 @@ export const OXYGEN_PRESSURE_FORMULAS = [
     keywords: 'desired required oxygen',
     equation: 'FiO₂ × target PaO₂ ÷ PaO₂',
     decimalPlaces: 2,
+    isFraction: true,
     note: 'An estimate that assumes the lungs and the PEEP stay the same. A large shunt responds less than this.',
     inputNames: ['fio2', 'pao2MmHg', 'targetPao2MmHg'],
     calculateResult: calculateFio2ForTargetPao2,

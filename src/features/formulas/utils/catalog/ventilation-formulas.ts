@@ -65,12 +65,12 @@ export const VENTILATION_FORMULAS = [
     keywords: 'VD/VT Bohr Enghoff PECO₂ ratio',
     equation: '(PaCO₂ − mixed expired PCO₂) ÷ PaCO₂',
     decimalPlaces: 2,
+    isFraction: true,
     normalRange: 'About 0.20–0.40',
     note: 'This is the Enghoff form of the Bohr equation. Use the mixed expired PCO₂, not the end-tidal value.',
     inputNames: ['paco2MmHg', 'mixedExpiredPco2MmHg'],
     constraints: [createGreaterThanConstraint('paco2MmHg', 'mixedExpiredPco2MmHg')],
     calculateResult: calculateDeadSpaceFraction,
-    calculateAlternativeResult: (values) => 100 * calculateDeadSpaceFraction(values),
     listSteps: ({ paco2MmHg: arterial, mixedExpiredPco2MmHg: expired }) => [
       ['Arterial minus expired', formatMath`${arterial} − ${expired} = ${arterial - expired}`],
       ['Divide by PaCO₂', formatMath`${arterial - expired} ÷ ${arterial}`],

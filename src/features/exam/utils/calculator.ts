@@ -2,6 +2,9 @@ import { roundSignificant } from '@/lib/decimals';
 
 const MAX_OPERAND_LENGTH = 10;
 const SIGNIFICANT_DIGIT_COUNT = 10;
+const SUM_DIGIT_COUNT = 14;
+/** The largest argument that `toFixed` accepts. */
+const MAX_DECIMAL_PLACES = 100;
 const OPERATORS = ['+', '−', '×', '÷'] as const;
 
 type Operator = (typeof OPERATORS)[number];
@@ -23,6 +26,13 @@ export function isOperator(key: CalculatorKey): key is Operator {
   return OPERATORS.some((operator) => operator === key);
 }
 
+/** Rounds to the precision of the larger term, because cancellation exposes its binary error. */
+function addTerms(first: number, second: number): number {
+  const magnitude = Math.ceil(Math.log10(Math.max(Math.abs(first), Math.abs(second))));
+  const decimalPlaces = Math.min(Math.max(SUM_DIGIT_COUNT - magnitude, 0), MAX_DECIMAL_PLACES);
+  return Number((first + second).toFixed(decimalPlaces));
+}
+
 /** Multiplies and divides before it adds and subtracts. */
 function evaluateExpression({ terms, entry }: CalculatorState): number {
   const [firstOperand = 0, ...operands] = [...terms.map(({ operand }) => operand), entry].map(
@@ -35,11 +45,11 @@ function evaluateExpression({ terms, entry }: CalculatorState): number {
     if (operator === '×') product *= operand;
     else if (operator === '÷') product /= operand;
     else {
-      sum += product;
+      sum = addTerms(sum, product);
       product = operator === '−' ? -operand : operand;
     }
   }
-  return sum + product;
+  return addTerms(sum, product);
 }
 
 function appendToEntry(entry: string, key: OperandKey): string {

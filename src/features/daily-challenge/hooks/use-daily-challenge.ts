@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 
+import type { Database } from '@/db/connection';
 import { useAccess } from '@/features/billing/hooks/use-access';
-import { resumePracticeSession } from '@/features/practice/db/practice-sessions';
+import {
+  finishPracticeSession,
+  resumePracticeSession,
+} from '@/features/practice/db/practice-sessions';
 import { useToday } from '@/lib/use-clock';
 import { useExclusiveMutate } from '@/lib/use-exclusive-mutate';
 import { useLocalMutation, useLocalQuery } from '@/store/local-data-hooks';
@@ -18,16 +22,27 @@ export function useDailyChallenge() {
   );
 }
 
+async function prepareSession(
+  tx: Database,
+  { sessionId, questionIds, isFinished }: ChallengeProgress,
+): Promise<void> {
+  await resumePracticeSession(tx, {
+    id: sessionId,
+    title: CHALLENGE_TITLE,
+    source: 'daily',
+    questionIds,
+  });
+  if (isFinished) await finishPracticeSession(tx, sessionId);
+}
+
 /** Returns a function that opens a challenge at its next question, or at its results. */
 export function useOpenChallenge() {
-  const resumeSession = useExclusiveMutate(useLocalMutation(resumePracticeSession));
+  const saveSession = useExclusiveMutate(useLocalMutation(prepareSession));
 
-  return ({ sessionId, questionIds, isFinished }: ChallengeProgress) =>
-    resumeSession(
-      { id: sessionId, title: CHALLENGE_TITLE, source: 'daily', questionIds },
-      {
-        onSuccess: () =>
-          router.push(isFinished ? `/practice/${sessionId}/results` : `/practice/${sessionId}`),
-      },
-    );
+  return (challenge: ChallengeProgress) => {
+    const playerPath = `/practice/${challenge.sessionId}`;
+    saveSession(challenge, {
+      onSuccess: () => router.push(challenge.isFinished ? `${playerPath}/results` : playerPath),
+    });
+  };
 }

@@ -13,6 +13,8 @@ import { useRuntime } from '@/store/runtime-context';
 import { type Theme, useTheme } from '@/theme/theme';
 import { HEADING_FONT_FAMILY } from '@/theme/tokens';
 
+import { NavigationTapGuard } from './NavigationTapGuard';
+
 void SplashScreen.preventAutoHideAsync();
 
 function createNavigationTheme({ isDark, colors }: Theme) {
@@ -51,6 +53,7 @@ export function RootLayout() {
             </Stack.Protected>
             <Stack.Screen name="magic-link" dangerouslySingular />
           </Stack>
+          <NavigationTapGuard />
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

@@ -14,8 +14,9 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    testEnvironment: '<rootDir>/test/time-zone-environment.js',
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    testEnvironment: '<rootDir>/test/jest-environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/fail-on-console.ts', '<rootDir>/test/setup.ts'],
+    clearMocks: true,
     transform: {
       '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
@@ -32,5 +33,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // The default reserves a core for the main process, which is idle.
+  maxWorkers: '100%',
 };

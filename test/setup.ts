@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { createSeededRandom } from './seeded-random';
+
+beforeEach(() => {
+  Math.random = createSeededRandom(1);
+});
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),

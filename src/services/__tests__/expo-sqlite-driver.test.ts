@@ -31,7 +31,6 @@ async function executeQuery(parameters: (string | number | null)[] = []) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   mockFilePaths.clear();
   mockStatement.runAsync.mockResolvedValue({ firstRowValues: ['a1', 'b1'] });
   mockStatement.getAllAsync.mockResolvedValue([['a2', 'b2']]);

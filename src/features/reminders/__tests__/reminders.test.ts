@@ -2,7 +2,13 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { AppState } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/lib/dates';
-import { buildAnswer, buildProfile, buildRecordPage } from '@test/factories';
+import {
+  buildAnswer,
+  buildProfile,
+  buildRecordPage,
+  CORRECT_OPTION,
+  LATER_TIMESTAMP,
+} from '@test/factories';
 import { createMemoryNotifications } from '@test/memory-notifications';
 import {
   advanceTime,
@@ -13,8 +19,6 @@ import {
 } from '@test/render-app';
 import { refuseToken, type StubHandlers } from '@test/stub-api';
 import { setTimeZone } from '@test/time-zone';
-
-const LATER = '2027-03-09T15:00:00.000Z';
 
 /** Opens Profile at 09:00 on March 10, 2027, unless `options` says otherwise. */
 async function renderReminders(
@@ -35,8 +39,6 @@ async function returnToForeground(): Promise<void> {
   act(() => calls.forEach(([, listener]) => listener('active')));
   await advanceTime();
 }
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('permission', () => {
   it('is not requested at launch, even if another phone switched a reminder on', async () => {
@@ -99,6 +101,16 @@ describe('permission', () => {
 });
 
 describe('schedule', () => {
+  it('shows a changed reminder time', async () => {
+    await renderReminders({ profile: { reminderTime: '18:00' } });
+
+    await pressButton(/^Reminder time/);
+    await fillField('Time of day', '2027-03-10T07:30');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Reminder time/ })).toHaveTextContent(/7:30\sAM/);
+  });
+
   it('follows a changed reminder time', async () => {
     const { notifications } = await renderReminders({ profile: { reminderTime: '18:00' } });
 
@@ -106,7 +118,6 @@ describe('schedule', () => {
     await fillField('Time of day', '2027-03-10T07:30');
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: /^Reminder time/ })).toHaveTextContent(/7:30\sAM/);
     expect(notifications.schedule[0]?.date).toEqual(new Date('2027-03-11T07:30'));
   });
 
@@ -127,7 +138,7 @@ describe('schedule', () => {
     await pressButton(/^Start/);
     expect(notifications.schedule[0]?.date).toEqual(new Date('2027-03-10T20:00'));
 
-    await pressButton(/2\sL\/min/);
+    await pressButton(CORRECT_OPTION);
 
     expect(notifications.schedule[0]?.date).toEqual(new Date('2027-03-11T20:00'));
   });
@@ -141,7 +152,7 @@ describe('schedule', () => {
     const initialSchedule = notifications.schedule;
 
     await pressButton(/^Start/);
-    await pressButton(/2\sL\/min/);
+    await pressButton(CORRECT_OPTION);
 
     expect(notifications.schedule).toBe(initialSchedule);
   });
@@ -215,7 +226,7 @@ describe('after a sync', () => {
 
   it('follows the settings from another phone', async () => {
     const schedule = await readScheduleAfterSync({
-      'GET /profile': () => buildProfile({ reminderTime: '12:15', updatedAt: LATER }),
+      'GET /profile': () => buildProfile({ reminderTime: '12:15', updatedAt: LATER_TIMESTAMP }),
     });
 
     expect(schedule.slice(0, 2).map(({ date }) => date)).toEqual([

@@ -7,6 +7,7 @@ import { test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { openTab } from './support/navigation';
 import { answerQuestions, startModule } from './support/practice-actions';
+import { fetchRecords } from './support/server-data';
 
 async function signOutWithUnsyncedAnswer(page: Page) {
   await setServerReachable(page, false);
@@ -46,5 +47,5 @@ test('an unsynced answer uploads when its owner returns', async ({ page }) => {
 
   await signInFromWelcome(page, account.email);
 
-  expect((await account.api.GET('/sync')).data?.answers).toHaveLength(1);
+  expect((await fetchRecords(account)).answers).toHaveLength(1);
 });

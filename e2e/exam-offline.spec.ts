@@ -3,11 +3,11 @@ import { expect, type Page } from '@playwright/test';
 import { signIn } from './support/account-actions';
 import { createAccount } from './support/accounts';
 import { setAirplaneMode } from './support/device-conditions';
-import { fetchExamSessions } from './support/exam-actions';
 import { test } from './support/fixtures';
 import { getButton, getHeading, getText } from './support/locators';
 import { openTab } from './support/navigation';
 import { chooseOption } from './support/practice-actions';
+import { fetchExamSessions } from './support/server-data';
 
 /**
  * The choices for each run of five questions, in order: true is the key, false a distractor.

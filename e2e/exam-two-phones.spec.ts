@@ -3,16 +3,11 @@ import { expect } from '@playwright/test';
 import { signIn, waitForSync } from './support/account-actions';
 import { createAccount } from './support/accounts';
 import { setAirplaneMode } from './support/device-conditions';
-import {
-  answerExamQuestions,
-  fetchExamSessions,
-  leaveExam,
-  startQuickExam,
-  submitExam,
-} from './support/exam-actions';
+import { answerExamQuestions, leaveExam, startQuickExam, submitExam } from './support/exam-actions';
 import { test } from './support/fixtures';
 import { getButton, getHeading, getText } from './support/locators';
 import { openTab } from './support/navigation';
+import { fetchExamSessions } from './support/server-data';
 
 test('an exam finished on a second phone takes in the first phone’s late answers', async ({
   page,

@@ -59,7 +59,7 @@ test('reviews made offline on two phones give both the same schedule', async ({
   }
 });
 
-test('a swipe shows the answer, and a tap shows the question again', async ({ page }) => {
+test('a swipe shows the answer', async ({ page }) => {
   await signIn(page, await createAccount({ isPaid: true }));
   await openDeck(page);
 
@@ -67,6 +67,15 @@ test('a swipe shows the answer, and a tap shows the question again', async ({ pa
   await page.mouse.down();
   await page.mouse.move(40, 400, { steps: 8 });
   await page.mouse.up();
+
+  await expect(getButton(page, 'Answer: 22 to 26 mEq/L')).toBeVisible();
+});
+
+test('a tap on the answer shows the question again', async ({ page }) => {
+  await signIn(page, await createAccount({ isPaid: true }));
+  await openDeck(page);
+  await getButton(page, 'Show answer').click();
+
   await getButton(page, 'Answer: 22 to 26 mEq/L').click();
 
   await expect(getButton(page, 'What is the normal HCO₃⁻?')).toBeVisible();

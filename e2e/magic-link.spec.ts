@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { fillCredentials, waitForSync } from './support/account-actions';
 import { createAccount, generateEmail } from './support/accounts';
@@ -6,17 +6,31 @@ import { test } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
 import { openMailedLink, sendLink } from './support/mail';
 
-test('a mailed link creates an account, and works once', async ({ page, secondPage }) => {
+/** Requests a sign-in link for a new email address, and returns the address. */
+async function requestSignInLink(page: Page): Promise<string> {
   const email = generateEmail();
   await page.goto('/');
   await getButton(page, 'Email me a sign-in link').click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await sendLink(page);
+  return email;
+}
+
+test('a mailed link creates an account', async ({ page }) => {
+  const email = await requestSignInLink(page);
 
   await openMailedLink(page, email);
+
   await expect(getHeading(page, 'Step 1 of 3')).toBeVisible();
+});
+
+test('a used link is refused on a second phone', async ({ page, secondPage }) => {
+  const email = await requestSignInLink(page);
+  await openMailedLink(page, email);
+  await getHeading(page, 'Step 1 of 3').waitFor();
 
   await openMailedLink(secondPage, email);
+
   await expect(getHeading(secondPage, 'This link has expired or was used')).toBeVisible();
 });
 

@@ -11,7 +11,9 @@ test('the note field keeps its text and focus after the first character', async 
   await getButton(page, 'Add note').click();
   const noteField = page.getByRole('textbox', { name: 'Note' });
 
-  await noteField.pressSequentially('PEEP', { delay: 100 });
+  await noteField.press('P');
+  await expect(getButton(page, 'Save note')).toBeEnabled();
+  await page.keyboard.type('EEP');
 
   await expect(noteField).toHaveValue('PEEP');
 });

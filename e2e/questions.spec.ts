@@ -6,7 +6,8 @@ import { setAirplaneMode } from './support/device-conditions';
 import { test } from './support/fixtures';
 import { getButton, getHeading, getText } from './support/locators';
 import { answerQuestions, startModule } from './support/practice-actions';
-import { getQuestionRows, openBrowser, saveNote } from './support/question-actions';
+import { getQuestionRows, openBrowser, openReview, saveNote } from './support/question-actions';
+import { fetchRecords } from './support/server-data';
 
 const QUESTION_URL = '/questions/oxygen-therapy-1';
 
@@ -22,31 +23,49 @@ async function reconnectAndSync(page: Page): Promise<void> {
   await waitForSync(page);
 }
 
-test('the later note and the bookmark’s removal win over a stale phone', async ({
-  page,
-  secondPage,
-}) => {
-  const laterText = `Later\0${'🫁'.repeat(1994)}`;
-  const account = await createAccount();
-  await signIn(page, account);
-  await signIn(secondPage, account);
-  await openQuestionOffline(page);
-  await getButton(page, 'Bookmark question').click();
-  await saveNote(page, 'Earlier');
-  await openQuestionOffline(secondPage);
-  await getButton(secondPage, 'Bookmark question').click();
-  await getButton(secondPage, 'Remove bookmark').click();
-  await saveNote(secondPage, laterText);
+test.describe('with a question open offline on two phones', () => {
+  test.beforeEach(async ({ page, secondPage }) => {
+    const account = await createAccount();
+    for (const phone of [page, secondPage]) {
+      await signIn(phone, account);
+      await openQuestionOffline(phone);
+    }
+  });
 
-  await reconnectAndSync(secondPage);
-  await reconnectAndSync(page);
+  test('the later note wins, although it is pushed first', async ({ page, secondPage }) => {
+    const laterText = `Later\0${'🫁'.repeat(1994)}`;
+    await saveNote(page, 'Earlier');
+    await saveNote(secondPage, laterText);
 
-  for (const phone of [page, secondPage]) {
-    await phone.goto(QUESTION_URL);
-    await expect(getButton(phone, 'Bookmark question')).toBeVisible();
-    await getButton(phone, 'Edit note').click();
-    await expect(phone.getByRole('textbox', { name: 'Note' })).toHaveValue(laterText);
-  }
+    await reconnectAndSync(secondPage);
+    await reconnectAndSync(page);
+
+    for (const phone of [page, secondPage]) {
+      await phone.goto(QUESTION_URL);
+      await getButton(phone, 'Edit note').click();
+      await expect(phone.getByRole('textbox', { name: 'Note' })).toHaveValue(laterText);
+    }
+  });
+
+  test('the later removal of a bookmark wins, although it is pushed first', async ({
+    page,
+    secondPage,
+  }) => {
+    for (const phone of [page, secondPage]) {
+      await getButton(phone, 'Bookmark question').click();
+      await getButton(phone, 'Remove bookmark').waitFor();
+    }
+    await getButton(secondPage, 'Remove bookmark').click();
+
+    await reconnectAndSync(secondPage);
+    await reconnectAndSync(page);
+
+    for (const phone of [page, secondPage]) {
+      await openReview(phone);
+      await phone.getByRole('radio', { name: 'Bookmarked' }).click();
+      await expect(getHeading(phone, 'No bookmarks yet')).toBeVisible();
+    }
+  });
 });
 
 test('a report made offline reaches the server after reconnecting', async ({ page }) => {
@@ -62,31 +81,38 @@ test('a report made offline reaches the server after reconnecting', async ({ pag
 
   await reconnectAndSync(page);
 
-  expect((await account.api.GET('/sync')).data?.questionReports).toMatchObject([
+  expect((await fetchRecords(account)).questionReports).toMatchObject([
     { questionId: 'oxygen-therapy-1', reason: 'wrongKey', comment: 'B is also indicated' },
   ]);
 });
 
-test('Next question keeps its position, so a second tap cannot reach an option', async ({
-  page,
-}) => {
-  await signIn(page, await createAccount());
-  await startModule(page, 'Oxygen Therapy');
-  // At this height the options extend to the bottom edge.
-  await page.setViewportSize({ width: 390, height: 400 });
-  const nextButton = getButton(page, 'Next question');
-  await expect(nextButton).toBeInViewport();
-  const initialBounds = await nextButton.boundingBox();
-  await answerQuestions(page, [true]);
-  expect(await nextButton.boundingBox()).toEqual(initialBounds);
+test.describe('Next question, on a screen where the options extend to the bottom edge', () => {
+  test.beforeEach(async ({ page }) => {
+    await signIn(page, await createAccount());
+    await startModule(page, 'Oxygen Therapy');
+    await page.setViewportSize({ width: 390, height: 400 });
+    await expect(getButton(page, 'Next question')).toBeInViewport();
+  });
 
-  await nextButton.click();
-  await expect(getHeading(page, '2 of 10')).toBeVisible();
-  await page.mouse.down();
-  await page.mouse.up();
+  test('keeps its position when the rationale appears', async ({ page }) => {
+    const initialBounds = await getButton(page, 'Next question').boundingBox();
 
-  await getButton(page, 'Close').click();
-  await expect(getText(page, 'You’ve answered 1 of 10')).toBeVisible();
+    await answerQuestions(page, [true]);
+
+    expect(await getButton(page, 'Next question').boundingBox()).toEqual(initialBounds);
+  });
+
+  test('does not let a second tap reach an option', async ({ page }) => {
+    await answerQuestions(page, [true]);
+
+    await getButton(page, 'Next question').click();
+    await expect(getHeading(page, '2 of 10')).toBeVisible();
+    await page.mouse.down();
+    await page.mouse.up();
+
+    await getButton(page, 'Close').click();
+    await expect(getText(page, 'You’ve answered 1 of 10')).toBeVisible();
+  });
 });
 
 test('the browser scrolls to the last of 300 questions with few rows mounted', async ({ page }) => {

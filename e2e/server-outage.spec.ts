@@ -7,6 +7,7 @@ import { test } from './support/fixtures';
 import { getButton, getText } from './support/locators';
 import { openTab } from './support/navigation';
 import { answerQuestions, startModule } from './support/practice-actions';
+import { fetchRecords } from './support/server-data';
 
 test('answers given across a relaunch during an outage all reach the server', async ({ page }) => {
   const account = await createAccount();
@@ -28,5 +29,5 @@ test('answers given across a relaunch during an outage all reach the server', as
   await getButton(page, 'Sync now').click();
   await waitForSync(page);
 
-  expect((await account.api.GET('/sync')).data?.answers).toHaveLength(5);
+  expect((await fetchRecords(account)).answers).toHaveLength(5);
 });

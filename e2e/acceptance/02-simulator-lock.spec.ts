@@ -6,7 +6,7 @@ import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { openTab } from '../support/navigation';
 
-test('a free user who taps Exam meets the paywall', async ({ page }) => {
+test('a free user who taps Exam sees the paywall', async ({ page }) => {
   await signIn(page, await createAccount());
 
   await openTab(page, 'Exam');

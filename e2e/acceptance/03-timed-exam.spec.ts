@@ -4,9 +4,10 @@ import { MS_PER_MINUTE } from '@/lib/dates';
 
 import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
-import { answerExamQuestions, fetchExamSessions, startQuickExam } from '../support/exam-actions';
+import { answerExamQuestions, startQuickExam } from '../support/exam-actions';
 import { test } from '../support/fixtures';
 import { getText } from '../support/locators';
+import { fetchExamSessions } from '../support/server-data';
 
 /** In the preview, `AppState` follows the document's visibility. */
 function setVisibility(page: Page, visibilityState: 'hidden' | 'visible') {

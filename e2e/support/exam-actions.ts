@@ -1,8 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getResponseData } from '@/api/api-error';
-
-import type { TestAccount } from './accounts';
 import { getButton, getHeading } from './locators';
 import { openTab } from './navigation';
 import { chooseOption } from './practice-actions';
@@ -36,8 +33,4 @@ export async function submitExam(page: Page): Promise<void> {
 export async function leaveExam(page: Page): Promise<void> {
   await getButton(page, 'Close').click();
   await getButton(page, 'Leave for now').click();
-}
-
-export async function fetchExamSessions({ api }: TestAccount) {
-  return getResponseData(await api.GET('/sync', { params: { query: { since: 0 } } })).examSessions;
 }

@@ -30,3 +30,11 @@ export async function answerQuestions(page: Page, results: boolean[]): Promise<v
     await expect(getHeading(page, 'Rationale')).toBeVisible();
   }
 }
+
+/** Opens a session with the button `buttonName`, answers once and leaves it unfinished. */
+export async function answerOneQuestion(page: Page, buttonName: string | RegExp): Promise<void> {
+  await getButton(page, buttonName).click();
+  await answerQuestions(page, [true]);
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Continue later').click();
+}

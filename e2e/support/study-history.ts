@@ -5,6 +5,7 @@ import { addDays } from '@/lib/dates';
 import { buildAnswer } from '@test/factories';
 
 import type { TestAccount } from './accounts';
+import { fetchContent } from './server-data';
 
 const TODAY = new Date().toISOString().slice(0, 10);
 /** Mid-morning in the phone's time zone. */
@@ -28,7 +29,7 @@ interface StudyDay {
 
 /** Uploads each day's answers as another phone would. Each answer is to a different question. */
 export async function pushStudyDays({ api }: TestAccount, days: StudyDay[]): Promise<void> {
-  const content = getResponseData(await api.GET('/content', { params: { query: { since: 0 } } }));
+  const content = await fetchContent({ api });
   const unusedQuestions = content.questions
     .filter((question) => !question.isLocked)
     // An order that is stable and mixes the modules.

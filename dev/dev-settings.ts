@@ -2,7 +2,7 @@ export const BILLING_MODES = ['succeed', 'cancel', 'fail', 'slow', 'unavailable'
 
 export type BillingMode = (typeof BILLING_MODES)[number];
 
-export interface DevSettings {
+interface DevSettings {
   billingMode?: BillingMode;
   /** Overrides the address that the dev entry derives from Expo's dev server. */
   apiUrl?: string;

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 const LISTENING_LINE_PATTERN = /^API: (\S+)/;
 
-export interface ServerProcess {
+interface ServerProcess {
   apiUrl: string;
   child: ChildProcess;
 }

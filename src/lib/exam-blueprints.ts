@@ -1,6 +1,6 @@
 import type { BlueprintSection, Track } from '@/api/types';
 
-export interface ExamBlueprint {
+interface ExamBlueprint {
   /** The number of scored items in each section. */
   sectionWeights: Record<BlueprintSection, number>;
   passLinePercent: number;

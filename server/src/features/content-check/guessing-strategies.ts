@@ -23,7 +23,7 @@ const STRATEGIES: Strategy[] = [
   })),
 ];
 
-export interface StrategyScore {
+interface StrategyScore {
   name: string;
   scorePercent: number;
   /** Signed distance from the score expected by chance. */

@@ -8,7 +8,7 @@ const AGGREGATE_OPTION_PATTERN = /\b(all|none|both) of (the above|these)\b/i;
 const NEGATED_QUESTION_PATTERN = /\b(not|except)\b[^.]*$/i;
 const OPTION_LETTER_PATTERN = /\b([Oo]ption|[Aa]nswer|[Cc]hoice)s? \(?[A-F]\b/;
 
-export interface ItemError {
+interface ItemError {
   field: string;
   message: string;
 }

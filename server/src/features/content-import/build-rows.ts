@@ -7,7 +7,7 @@ import type {
 } from '../../db/schema/content.ts';
 import { type ContentFiles, getModuleId } from './read-content-files.ts';
 
-export interface ContentRows {
+interface ContentRows {
   modules: (typeof modules.$inferInsert)[];
   referenceCards: (typeof referenceCards.$inferInsert)[];
   questions: (typeof questions.$inferInsert)[];

@@ -20,7 +20,7 @@ import { readContentFiles } from './read-content-files.ts';
 type ContentTable = PgTable & { id: PgColumn };
 type Item = Record<string, unknown>;
 
-export interface ImportReport {
+interface ImportReport {
   writtenCount: number;
   /** `table/id` of each item that both its file and an editor changed. */
   conflicts: string[];

@@ -4,7 +4,7 @@ type Process = 'acidosis' | 'alkalosis';
 export type Disorder = 'normal' | `${'respiratory' | 'metabolic' | 'combined'} ${Process}`;
 export type Compensation = 'none' | 'partial' | 'full';
 /** What PaCO₂ or HCO₃⁻ does to the pH. It is `undetermined` if the pH points to no process. */
-export type Role = 'cause' | 'opposing' | 'normal' | 'undetermined';
+type Role = 'cause' | 'opposing' | 'normal' | 'undetermined';
 
 interface Analysis {
   levels: Record<'ph' | 'paco2MmHg' | 'hco3MeqPerL', Level>;

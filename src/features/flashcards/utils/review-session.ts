@@ -5,7 +5,7 @@ const MAX_NEW_CARD_COUNT = 20;
 /** The number of other cards shown before a card rated "Again" returns. */
 const REQUEUE_OFFSET = 5;
 
-export interface ReviewSession<Card> {
+interface ReviewSession<Card> {
   /** The first card is the one on screen. */
   queue: Card[];
   cardCount: number;

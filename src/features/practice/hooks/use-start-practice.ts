@@ -14,7 +14,7 @@ import { drawQuestionIds } from '../utils/draw-questions';
 /** Either a draw from the bank, or specific questions in the order given. */
 type QuestionSelection = { filters: QuestionFilters; count: number } | { ids: string[] };
 
-export interface PracticeRequest extends Omit<NewPracticeSession, 'questionIds'> {
+interface PracticeRequest extends Omit<NewPracticeSession, 'questionIds'> {
   questions: QuestionSelection;
 }
 

@@ -7,7 +7,7 @@ import { type Decision, resolveDecisions } from './decisions';
 
 const STRONG_SCORE_RATIO = 0.7;
 
-export interface Score {
+interface Score {
   points: number;
   possiblePoints: number;
 }

@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 
-import type { CognitiveLevel, Setting, Track } from '@/api/types';
+import type { Track } from '@/api/types';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { ChipFilter } from '@/components/ui/ChipFilter';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MissingContent } from '@/features/content/components/MissingContent';
 import { useProfile } from '@/features/profile/hooks/use-profile';
+import { TagFilters } from '@/features/questions/components/TagFilters';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
-import { COGNITIVE_LEVEL_LABELS, COGNITIVE_LEVELS, SETTING_LABELS, SETTINGS } from '@/lib/labels';
 
 import { ExamTrackCard } from './ExamTrackCard';
 import { ResumeExamCard } from './ResumeExamCard';
 import { StartExamButton } from './StartExamButton';
+import type { ExamOptions } from '../db/exam-lifecycle';
 import { useExamPool } from '../hooks/use-exam-pool';
 import { calculateExamDurationMs } from '../utils/exam-timing';
 import { formatDuration } from '../utils/format-time';
@@ -29,6 +29,7 @@ const LENGTH_SEGMENTS = [
   { value: 160, label: '160' },
   { value: 185, label: '185' },
 ];
+const INITIAL_FILTERS: ExamOptions['filters'] = { cognitiveLevels: [], settings: [] };
 
 export function ExamSetup({ header }: { header: ReactNode }) {
   const profile = useProfile();
@@ -36,12 +37,10 @@ export function ExamSetup({ header }: { header: ReactNode }) {
   const [chosenTrack, setChosenTrack] = useState<Track>();
   const [chosenLength, setChosenLength] = useState<number>();
   const [timed, setTimed] = useState(true);
-  const [cognitiveLevels, setCognitiveLevels] = useState<CognitiveLevel[]>([]);
-  const [settings, setSettings] = useState<Setting[]>([]);
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
 
   const track = chosenTrack ?? profile.track;
   const length = chosenLength ?? FULL_LENGTHS[track];
-  const filters = { cognitiveLevels, settings };
   const poolQuery = useExamPool(track, filters);
 
   if (!poolQuery.data?.isDownloaded) {
@@ -87,20 +86,7 @@ export function ExamSetup({ header }: { header: ReactNode }) {
         value={timed}
         onChange={setTimed}
       />
-      <ChipFilter
-        title="Cognitive level"
-        values={COGNITIVE_LEVELS}
-        labels={COGNITIVE_LEVEL_LABELS}
-        selectedValues={cognitiveLevels}
-        onChange={setCognitiveLevels}
-      />
-      <ChipFilter
-        title="Setting"
-        values={SETTINGS}
-        labels={SETTING_LABELS}
-        selectedValues={settings}
-        onChange={setSettings}
-      />
+      <TagFilters filters={filters} onChange={setFilters} />
     </Screen>
   );
 }

@@ -2,23 +2,22 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
-import type { Difficulty, Setting } from '@/api/types';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Header } from '@/components/navigation/Header';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ChipFilter } from '@/components/ui/ChipFilter';
 import { LiveText } from '@/components/ui/LiveText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { QuestionFilters } from '@/db/question-conditions';
+import { TagFilters } from '@/features/questions/components/TagFilters';
 import { formatCount } from '@/lib/format';
-import { DIFFICULTIES, DIFFICULTY_LABELS, SETTING_LABELS, SETTINGS } from '@/lib/labels';
 
 import { useMatchCounts } from '../hooks/use-match-counts';
 import { useStartPractice } from '../hooks/use-start-practice';
 
 const COUNT_SEGMENTS = [5, 10, 20, 40].map((count) => ({ value: count, label: String(count) }));
+const INITIAL_TAG_FILTERS: QuestionFilters = { difficulties: [], settings: [] };
 
 interface PracticeSetupProps {
   title: string;
@@ -33,10 +32,9 @@ interface PracticeSetupProps {
 export function PracticeSetup({ title, moduleId, baseFilters, children }: PracticeSetupProps) {
   const startPractice = useStartPractice('replace');
   const [requestedCount, setRequestedCount] = useState(10);
-  const [difficulties, setDifficulties] = useState<Difficulty[]>([]);
-  const [settings, setSettings] = useState<Setting[]>([]);
+  const [tagFilters, setTagFilters] = useState(INITIAL_TAG_FILTERS);
 
-  const filters = { ...baseFilters, difficulties, settings };
+  const filters = { ...baseFilters, ...tagFilters };
   const { data: matches } = useMatchCounts(filters);
   const count = Math.min(requestedCount, matches?.playableCount ?? 0);
 
@@ -84,20 +82,7 @@ export function PracticeSetup({ title, moduleId, baseFilters, children }: Practi
           onChange={setRequestedCount}
         />
       </Section>
-      <ChipFilter
-        title="Difficulty"
-        values={DIFFICULTIES}
-        labels={DIFFICULTY_LABELS}
-        selectedValues={difficulties}
-        onChange={setDifficulties}
-      />
-      <ChipFilter
-        title="Setting"
-        values={SETTINGS}
-        labels={SETTING_LABELS}
-        selectedValues={settings}
-        onChange={setSettings}
-      />
+      <TagFilters filters={tagFilters} onChange={setTagFilters} />
     </Screen>
   );
 }

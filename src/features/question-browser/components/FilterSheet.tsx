@@ -1,17 +1,9 @@
 import { Button } from '@/components/ui/Button';
-import { ChipFilter } from '@/components/ui/ChipFilter';
 import { Sheet } from '@/components/ui/Sheet';
 import { ModuleFilter } from '@/features/practice/components/ModuleFilter';
 import { useModuleProgress } from '@/features/progress/hooks/use-module-progress';
+import { TagFilters } from '@/features/questions/components/TagFilters';
 import { formatCount } from '@/lib/format';
-import {
-  COGNITIVE_LEVEL_LABELS,
-  COGNITIVE_LEVELS,
-  DIFFICULTIES,
-  DIFFICULTY_LABELS,
-  SETTING_LABELS,
-  SETTINGS,
-} from '@/lib/labels';
 
 import { type BrowserFilters, countTagFilters, EMPTY_FILTERS } from '../utils/browser-filters';
 
@@ -49,27 +41,7 @@ export function FilterSheet({ filters, matchCount, onChange, onClose }: FilterSh
         )
       }
     >
-      <ChipFilter
-        title="Difficulty"
-        values={DIFFICULTIES}
-        labels={DIFFICULTY_LABELS}
-        selectedValues={filters.difficulties}
-        onChange={(difficulties) => onChange({ ...filters, difficulties })}
-      />
-      <ChipFilter
-        title="Cognitive level"
-        values={COGNITIVE_LEVELS}
-        labels={COGNITIVE_LEVEL_LABELS}
-        selectedValues={filters.cognitiveLevels}
-        onChange={(cognitiveLevels) => onChange({ ...filters, cognitiveLevels })}
-      />
-      <ChipFilter
-        title="Setting"
-        values={SETTINGS}
-        labels={SETTING_LABELS}
-        selectedValues={filters.settings}
-        onChange={(settings) => onChange({ ...filters, settings })}
-      />
+      <TagFilters filters={filters} onChange={onChange} />
       <ModuleFilter
         modules={modules}
         selectedIds={filters.moduleIds}

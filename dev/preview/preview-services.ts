@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
 
@@ -10,6 +10,8 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 export function createPreviewServices(): Partial<AppServices> {
   // BottomSheetTextInput calls this method, which react-native-web has under its former name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A browser cannot detect a screen reader, and react-native-web always reports one.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
   return {
     DateTimePicker: PreviewDateTimePicker,

@@ -11,7 +11,7 @@ export function Meter({ valueText, ...barProps }: ProgressBarProps & { valueText
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.meter}>
+    <ProgressBar {...barProps} valueText={valueText}>
       <View style={[styles.labels, isLargeText && styles.wrappedLabels]}>
         <Text variant="callout" style={styles.label}>
           {barProps.label}
@@ -20,13 +20,11 @@ export function Meter({ valueText, ...barProps }: ProgressBarProps & { valueText
           {valueText}
         </Text>
       </View>
-      <ProgressBar {...barProps} />
-    </View>
+    </ProgressBar>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: { gap: spacing.sm },
   labels: { flexDirection: 'row', columnGap: spacing.md },
   wrappedLabels: { flexWrap: 'wrap' },
   label: { flexGrow: 1, flexShrink: 1 },

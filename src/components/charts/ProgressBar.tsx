@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { defineStyles, useTheme } from '@/theme/theme';
-import { radii } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 export interface ProgressBarProps {
   label: string;
@@ -10,6 +11,10 @@ export interface ProgressBarProps {
   color?: ColorName;
   /** Draws a tick, such as a pass line. */
   markerPercent?: number;
+  /** What a screen reader speaks as the value, instead of `percent`. */
+  valueText?: string;
+  /** Drawn above the bar, as part of the same screen reader element. */
+  children?: ReactNode;
 }
 
 export function ProgressBar({
@@ -17,6 +22,8 @@ export function ProgressBar({
   percent,
   color = 'primary',
   markerPercent,
+  valueText,
+  children,
 }: ProgressBarProps) {
   const styles = useThemedStyles();
   const { colors } = useTheme();
@@ -29,17 +36,22 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={styles.track}
+      aria-valuetext={valueText}
+      style={styles.container}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
-      {markerPercent !== undefined && (
-        <View style={[styles.marker, { left: `${markerPercent}%` }]} />
-      )}
+      {children}
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+        {markerPercent !== undefined && (
+          <View style={[styles.marker, { left: `${markerPercent}%` }]} />
+        )}
+      </View>
     </View>
   );
 }
 
 const useThemedStyles = defineStyles(({ colors }) => ({
+  container: { gap: spacing.sm },
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
   fill: { height: 6, maxWidth: '100%', borderRadius: radii.pill },
   marker: {

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -44,7 +44,8 @@ export function SheetContent({
 
   const dialogProps = {
     role: 'dialog',
-    'aria-modal': true,
+    // View ignores aria-modal. This prop also prevents flattening, which would drop the escape handler.
+    accessibilityViewIsModal: true,
     'aria-label': title,
     onAccessibilityEscape: onClose,
   } satisfies ViewProps;
@@ -102,14 +103,16 @@ const styles = StyleSheet.create({
   pinnedDialog: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     marginRight: -spacing.md,
     marginBottom: -spacing.xs,
   },
   title: {
     flex: 1,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,

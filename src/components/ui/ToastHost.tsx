@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,22 +9,29 @@ import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '@/theme/toke
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsScreenReaderEnabled } from './use-is-screen-reader-enabled';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and a screen's footer. */
+/** Leaves time to move a screen reader's focus to the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
+/** Clears the tab bar and a screen's footer, at a font scale of 1. */
 const BOTTOM_OFFSET = 92;
 
 export function ToastHost() {
   const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const { fontScale } = useWindowDimensions();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const durationMs =
+    toast?.action && isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION_MS : TOAST_DURATION_MS;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, durationMs]);
 
   if (!toast) return null;
 
@@ -34,7 +41,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET * fontScale }]}>
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
         <Text variant="callout" color="onHero" style={styles.message}>
           {toast.message}

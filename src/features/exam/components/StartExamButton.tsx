@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
@@ -50,9 +51,9 @@ export function StartExamButton({ options, matchCount }: StartExamButtonProps) {
   return (
     <>
       {matchCount === 0 && (
-        <Text role="alert" variant="footnote" color="textMuted" align="center">
+        <LiveText role="alert" variant="footnote" color="textMuted" align="center">
           No questions match. Try fewer filters.
-        </Text>
+        </LiveText>
       )}
       <Button
         label={`Start ${options.length}-question exam`}

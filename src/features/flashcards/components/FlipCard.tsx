@@ -28,8 +28,10 @@ export function FlipCard({ flip, label, front, back }: FlipCardProps) {
         role="button"
         aria-label={label}
         accessibilityHint="Flips the card"
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: 'Flip card' }]}
         onAccessibilityAction={flip.flipCard}
+        // On iOS a double tap calls this handler, and not the activate action.
+        onAccessibilityTap={flip.flipCard}
         style={styles.card}
       >
         <CardFace halfTurns={flip.halfTurns}>{front}</CardFace>

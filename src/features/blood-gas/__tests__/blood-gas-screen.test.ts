@@ -192,7 +192,7 @@ describe('practice', () => {
 
     await pressButton('Next case');
 
-    expect(screen.getAllByText(/should be/)[0]).toBeVisible();
+    expect(screen.getAllByText(/Should be/)[0]).toBeVisible();
   });
 
   it('records no Answer', async () => {

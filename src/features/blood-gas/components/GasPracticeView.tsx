@@ -25,8 +25,8 @@ export function GasPracticeView({ practice }: { practice: GasPractice }) {
               key={title}
               icon={isCorrect ? Check : X}
               tone={isCorrect ? 'success' : 'danger'}
-              title={chosenLabel}
-              subtitle={isCorrect ? `${title} is correct` : `${title} should be “${correctLabel}”`}
+              title={`${title}: ${chosenLabel}`}
+              subtitle={isCorrect ? 'Correct' : `Should be “${correctLabel}”`}
             />
           ))}
         </ListGroup>

@@ -7,16 +7,16 @@ import { formatInteger } from '@/lib/format';
 
 export function ReviewRow() {
   const { missedCount = 0, bookmarkedCount = 0 } = useReviewCounts().data ?? {};
+  const counts = [
+    missedCount > 0 && `${formatInteger(missedCount)} missed`,
+    bookmarkedCount > 0 && `${formatInteger(bookmarkedCount)}\u00a0bookmarked`,
+  ];
 
   return (
     <ListRow
       icon={RotateCcw}
       title="Review"
-      subtitle={
-        missedCount + bookmarkedCount > 0
-          ? `${formatInteger(missedCount)} missed · ${formatInteger(bookmarkedCount)}\u00a0bookmarked`
-          : 'Nothing to review yet'
-      }
+      subtitle={counts.filter(Boolean).join(' · ') || 'Nothing to review yet'}
       onPress={() => router.navigate('/review')}
     />
   );

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatPercent } from '@/lib/format';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { findNearestPoint, layOutTrend, type PlottedPoint, type TrendPoint } from './trend-layout';
 
@@ -22,6 +23,7 @@ interface TrendChartProps {
 /** A line of percentages against the pass line. A touch shows the nearest point's value. */
 export function TrendChart({ title, points, passLinePercent }: TrendChartProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
 
@@ -34,6 +36,20 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
   const markedPoint = touchedPoint ?? plottedPoints.at(-1);
   const passLineLabel = `Pass line ${passLinePercent}%`;
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) => setTouchX(nativeEvent.locationX);
+  const caption = touchedPoint ? (
+    <Text variant="caption" color="primaryText" weight="bold">
+      {describePoint(touchedPoint)}
+    </Text>
+  ) : (
+    <View style={styles.legend}>
+      <Svg width={LEGEND_LINE_WIDTH} height={2}>
+        <PassLine width={LEGEND_LINE_WIDTH} y={1} />
+      </Svg>
+      <Text variant="caption" color="textMuted">
+        {passLineLabel}
+      </Text>
+    </View>
+  );
 
   return (
     <View style={styles.chart}>
@@ -82,24 +98,12 @@ export function TrendChart({ title, points, passLinePercent }: TrendChartProps) 
         <Text variant="caption" color="textMuted">
           {points[0]?.label}
         </Text>
-        {touchedPoint ? (
-          <Text variant="caption" color="primaryText" weight="bold">
-            {describePoint(touchedPoint)}
-          </Text>
-        ) : (
-          <View style={styles.legend}>
-            <Svg width={LEGEND_LINE_WIDTH} height={2}>
-              <PassLine width={LEGEND_LINE_WIDTH} y={1} />
-            </Svg>
-            <Text variant="caption" color="textMuted">
-              {passLineLabel}
-            </Text>
-          </View>
-        )}
+        {!isLargeText && caption}
         <Text variant="caption" color="textMuted">
           {points.at(-1)?.label}
         </Text>
       </View>
+      {isLargeText && caption}
     </View>
   );
 }

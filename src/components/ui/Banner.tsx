@@ -26,7 +26,7 @@ export function Banner({ message, tone = 'warning', icon = CircleAlert, action }
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} />
+      {!isLargeText && <Icon icon={icon} color={foreground} />}
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <LiveText role="alert" variant="footnote" color={foreground} style={styles.message}>
           {message}

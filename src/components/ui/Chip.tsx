@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
-import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,7 +55,8 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    // A pill radius would cut into a label that wraps.
+    borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,

@@ -40,13 +40,19 @@ export function ListRow({
   const chevron = onPress && <Icon icon={ChevronRight} size={18} />;
   const inlineBadge = !isLargeText && badge;
   const accessory = isLocked ? <Icon icon={Lock} size={18} /> : inlineBadge || trailing || chevron;
-  // Between an icon and an accessory, large text would break inside words.
+  // Beside an icon, large text would break inside words, so the icon is stacked or hidden.
   const isIconHidden = isLargeText && Boolean(accessory);
+  const isStacked = isLargeText && !accessory;
+  const rowStyle = [styles.row, isLargeText && styles.wideRow, isStacked && styles.stackedRow];
 
   const content = (
     <>
-      {icon && !isIconHidden && <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />}
-      <View style={styles.text}>
+      {icon && !isIconHidden && (
+        <View style={!accessory && styles.topIcon}>
+          <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
+        </View>
+      )}
+      <View style={!isStacked && styles.inlineText}>
         <Text weight="medium">{title}</Text>
         {subtitle ? (
           <Text variant="footnote" color="textMuted">
@@ -59,14 +65,14 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
 
   const lockedLabel = [title, subtitle, 'locked'].filter(Boolean).join(', ');
   return (
     <Touchable
       aria-label={isLocked ? lockedLabel : undefined}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -82,6 +88,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  wideRow: { gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.sm },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
+  topIcon: { alignSelf: 'flex-start', marginTop: 3 },
+  inlineText: { flex: 1 },
   badge: { alignItems: 'flex-start', marginVertical: spacing.xs },
 });

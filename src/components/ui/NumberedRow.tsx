@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { ICON_TILE_SIZE } from './IconTile';
 import { Text } from './Text';
@@ -10,15 +11,16 @@ import { Text } from './Text';
 /** One step of a method, as a row of a `ListGroup`. */
 export function NumberedRow({ number, children }: { number: number; children: ReactNode }) {
   const styles = useThemedStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, isLargeText && styles.stackedRow]}>
       <View style={styles.tile}>
         <Text weight="bold" color="primaryText" maxFontSizeMultiplier={1.4}>
           {number}
         </Text>
       </View>
-      <View style={styles.text}>{children}</View>
+      <View style={!isLargeText && styles.inlineText}>{children}</View>
     </View>
   );
 }
@@ -39,5 +41,6 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.primarySoft,
   },
-  text: { flex: 1 },
+  stackedRow: { flexDirection: 'column', gap: spacing.xs },
+  inlineText: { flex: 1 },
 }));

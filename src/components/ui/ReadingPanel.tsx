@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { defineStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ interface Reading {
 /** Clinical values side by side, as on a bedside monitor. */
 export function ReadingPanel({ readings }: { readings: Reading[] }) {
   const styles = useThemedStyles();
+  const hasTwoColumns = useIsLargeText() && readings.length % 2 === 0;
 
   return (
     <View style={styles.panel}>
@@ -27,7 +29,7 @@ export function ReadingPanel({ readings }: { readings: Reading[] }) {
           accessible
           role="group"
           aria-label={accessibilityLabel}
-          style={styles.cell}
+          style={[styles.cell, hasTwoColumns && styles.halfWidthCell]}
         >
           <Text variant="footnote" color="onMonitorMuted">
             {label}
@@ -62,6 +64,7 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.monitor,
   },
   cell: { flexGrow: 1, alignItems: 'center' },
+  halfWidthCell: { minWidth: '48%' },
   value: { fontSize: 20, lineHeight: 26 },
   mutedValue: { fontWeight: '400' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/use-is-large-text';
@@ -7,9 +7,14 @@ import { useIsLargeText } from '@/theme/use-is-large-text';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
+/** In units of the font scale. In a shorter window, an illustration pushes the action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 400;
+
 interface StatusMessageProps {
   illustration: ReactNode;
   title: string;
+  /** Shown between the title and the message. */
+  detail?: ReactNode;
   message: string;
   action?: ButtonProps;
   children?: ReactNode;
@@ -19,18 +24,21 @@ interface StatusMessageProps {
 export function StatusMessage({
   illustration,
   title,
+  detail,
   message,
   action,
   children,
 }: StatusMessageProps) {
   const isLargeText = useIsLargeText();
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.container}>
-      {illustration}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && illustration}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
+      {detail}
       <Text
         color="textMuted"
         align="center"

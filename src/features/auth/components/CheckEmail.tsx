@@ -2,13 +2,14 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 
 import type { LinkPurpose } from '@/api/types';
 import { IconIllustration } from '@/components/illustrations/IconIllustration';
-import { Screen } from '@/components/layout/Screen';
+import { TallFooterScreen } from '@/components/layout/TallFooterScreen';
 import { Header } from '@/components/navigation/Header';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { showToast } from '@/store/toast-store';
 
+import { EmailAddress } from './EmailAddress';
 import { useRequestLink } from '../hooks/use-request-link';
 import { getLinkRequestErrorMessage } from '../utils/auth-error-messages';
 
@@ -29,7 +30,7 @@ export function CheckEmail({ headerTitle, email, purpose, onChangeEmail }: Check
   }
 
   return (
-    <Screen
+    <TallFooterScreen
       header={<Header title={headerTitle} />}
       footer={
         <>
@@ -49,8 +50,9 @@ export function CheckEmail({ headerTitle, email, purpose, onChangeEmail }: Check
       <StatusMessage
         illustration={<IconIllustration icon={MailCheck} />}
         title="Check your email"
-        message={`We sent a link to ${email}. Open it on this phone within 15 minutes.`}
+        detail={<EmailAddress email={email} />}
+        message="We sent you a link. Open it on this phone within 15 minutes."
       />
-    </Screen>
+    </TallFooterScreen>
   );
 }

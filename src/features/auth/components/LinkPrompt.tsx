@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 
 import { IconIllustration } from '@/components/illustrations/IconIllustration';
 import { Screen } from '@/components/layout/Screen';
@@ -10,12 +11,13 @@ import { useRuntime } from '@/store/runtime-context';
 interface LinkPromptProps {
   icon: LucideIcon;
   title: string;
+  detail?: ReactNode;
   message: string;
   action?: ButtonProps;
 }
 
 /** Why a magic link did not sign in, with the next step and a way to leave. */
-export function LinkPrompt({ icon, title, message, action }: LinkPromptProps) {
+export function LinkPrompt({ icon, title, detail, message, action }: LinkPromptProps) {
   const { sessionStore } = useRuntime();
 
   function closePrompt() {
@@ -39,6 +41,7 @@ export function LinkPrompt({ icon, title, message, action }: LinkPromptProps) {
       <StatusMessage
         illustration={<IconIllustration icon={icon} />}
         title={title}
+        detail={detail}
         message={message}
       />
     </Screen>

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { LinkPurpose } from '@/api/types';
 import { LoadingScreen } from '@/components/navigation/LoadingScreen';
 
+import { EmailAddress } from '../components/EmailAddress';
 import { leaveLinkScreen } from '../components/leave-link-screen';
 import { LinkFailure } from '../components/LinkFailure';
 import { LinkPrompt } from '../components/LinkPrompt';
@@ -36,7 +37,8 @@ function MagicLinkFlow({ code, purpose }: { code: string; purpose: LinkPurpose }
       <LinkPrompt
         icon={Users}
         title="Switch accounts?"
-        message={`This link is for ${result.email}. Switching signs you out of your current account and keeps its progress safe.`}
+        detail={<EmailAddress email={result.email} />}
+        message="Your link is for this address. Switching signs you out of your current account and keeps its progress safe."
         action={{ label: 'Switch accounts', onPress: switchAccounts }}
       />
     );

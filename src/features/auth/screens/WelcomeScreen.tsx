@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Logo } from '@/components/illustrations/Logo';
 import { LungsIllustration } from '@/components/illustrations/LungsIllustration';
-import { Screen } from '@/components/layout/Screen';
+import { TallFooterScreen } from '@/components/layout/TallFooterScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,7 @@ export function WelcomeScreen() {
   const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT * fontScale));
 
   return (
-    <Screen
+    <TallFooterScreen
       footer={
         <>
           {endReason === 'deleted' && (
@@ -59,7 +59,7 @@ export function WelcomeScreen() {
           Board-style practice for respiratory therapy students in the US and Canada.
         </Text>
       </View>
-    </Screen>
+    </TallFooterScreen>
   );
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import type { PlanId } from '@/api/types';
 import { IconIllustration } from '@/components/illustrations/IconIllustration';
-import { Screen } from '@/components/layout/Screen';
+import { TallFooterScreen } from '@/components/layout/TallFooterScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RadioCard, RadioGroup } from '@/components/ui/RadioCard';
@@ -35,7 +35,7 @@ export function PlanOffer() {
   const isUnavailable = plansQuery.isSuccess && !selectedPlan;
 
   return (
-    <Screen
+    <TallFooterScreen
       footer={
         <>
           {hasFailed && <Banner tone="danger" message="The purchase didn’t go through." />}
@@ -94,6 +94,6 @@ export function PlanOffer() {
           ))}
         </RadioGroup>
       )}
-    </Screen>
+    </TallFooterScreen>
   );
 }

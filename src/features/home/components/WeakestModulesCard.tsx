@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Meter } from '@/components/charts/Meter';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +14,7 @@ import { usePassLinePercent } from '@/features/progress/hooks/use-pass-line';
 import { MIN_MODULE_ANSWER_COUNT } from '@/features/progress/utils/module-accuracy';
 import { formatPercent } from '@/lib/format';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { CardHeader } from './CardHeader';
 import type { Dashboard } from '../db/dashboard';
@@ -41,10 +43,12 @@ export function WeakestModulesCard({ modules }: { modules: WeakModule[] }) {
 function WeakModuleRow({ module }: { module: WeakModule }) {
   const passLinePercent = usePassLinePercent();
   const startPractice = useStartPractice();
+  const isLargeText = useIsLargeText();
 
   const { id, name, accuracyPercent, openCount } = module;
   const accuracy = formatPercent(accuracyPercent);
   const isLocked = openCount === 0;
+  const icon = isLocked ? Lock : Play;
 
   function openModule() {
     // The module's route explains why it is locked.
@@ -68,7 +72,11 @@ function WeakModuleRow({ module }: { module: WeakModule }) {
           color={accuracyPercent < passLinePercent ? 'accent' : 'primary'}
         />
       </View>
-      <IconTile icon={isLocked ? Lock : Play} tone={isLocked ? 'neutral' : 'primary'} />
+      {isLargeText ? (
+        <Icon icon={icon} />
+      ) : (
+        <IconTile icon={icon} tone={isLocked ? 'neutral' : 'primary'} />
+      )}
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useQuestionScope } from '@/features/billing/hooks/use-access';
 import { formatCount } from '@/lib/format';
 import { useLocalQuery } from '@/store/local-data-hooks';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import type { PracticeItem } from '../db/practice-sessions';
 import { readCandidates } from '../db/question-pool';
@@ -16,6 +17,7 @@ import { useMatchCounts } from '../hooks/use-match-counts';
  * not absent, until `item` is answered, so that the answer does not change the footer's height.
  */
 export function LockedNextButton({ moduleId, item }: { moduleId: string; item: PracticeItem }) {
+  const isLargeText = useIsLargeText();
   const scope = useQuestionScope();
   const filters = { moduleIds: [moduleId] };
   const lockedCount = useMatchCounts(filters).data?.lockedCount ?? 0;
@@ -32,9 +34,11 @@ export function LockedNextButton({ moduleId, item }: { moduleId: string; item: P
 
   return (
     <>
-      <Text variant="footnote" color="textMuted" align="center">
-        {formatCount(lockedCount, 'more question')} with full access
-      </Text>
+      {!isLargeText && (
+        <Text variant="footnote" color="textMuted" align="center">
+          {formatCount(lockedCount, 'more question')} with full access
+        </Text>
+      )}
       <Button
         label="Unlock next question"
         variant="secondary"

@@ -54,14 +54,15 @@ export function QuestionRow({
   onPress,
 }: QuestionRowProps) {
   const styles = useThemedStyles();
-  const lineCount = useIsLargeText() ? 4 : 2;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 4 : 2;
   const stemText = splitParagraphs(stem).join(' ');
 
   return (
     <Touchable
       aria-label={[caption, ...statuses, stemText, detail?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.wideRow]}
     >
       <View style={styles.text}>
         <Text
@@ -99,6 +100,7 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  wideRow: { gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.sm },
   text: { flex: 1, gap: 2 },
   detail: {
     marginVertical: spacing.xs,
@@ -106,5 +108,5 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     borderLeftWidth: 2,
     borderLeftColor: colors.borderStrong,
   },
-  icons: { gap: 2 },
+  icons: { gap: spacing.xs },
 }));

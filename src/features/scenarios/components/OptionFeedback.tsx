@@ -24,17 +24,15 @@ export function OptionFeedback({ caption, option }: { caption: string; option: S
       aria-label={`${caption}: ${text}. ${describePoints(points)}. ${feedback}`}
       style={styles.container}
     >
-      <View style={styles.titleRow}>
-        <View style={styles.title}>
-          <Text variant="caption" weight="medium" color="textMuted">
-            {caption}
-          </Text>
-          <Text variant="callout" weight="semibold">
-            {text}
-          </Text>
-        </View>
+      <View style={styles.captionRow}>
+        <Text variant="caption" weight="medium" color="textMuted" style={styles.caption}>
+          {caption}
+        </Text>
         <Badge label={formatSignedPoints(points)} tone={getPointsTone(points)} />
       </View>
+      <Text variant="callout" weight="semibold">
+        {text}
+      </Text>
       <Text variant="footnote" color="textMuted">
         {feedback}
       </Text>
@@ -44,6 +42,6 @@ export function OptionFeedback({ caption, option }: { caption: string; option: S
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, gap: 2 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  caption: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { CheckEmail } from '@/features/auth/components/CheckEmail';
+import { EmailAddress } from '@/features/auth/components/EmailAddress';
 import { useRequestLink } from '@/features/auth/hooks/use-request-link';
 import { getLinkRequestErrorMessage } from '@/features/auth/utils/auth-error-messages';
 import { useProfile } from '@/features/profile/hooks/use-profile';
@@ -38,7 +39,8 @@ export function ChangePasswordScreen() {
       <StatusMessage
         illustration={<IconIllustration icon={KeyRound} />}
         title="First, let’s confirm it’s you"
-        message={`We’ll send a link to ${email}. Open it to choose a new password.`}
+        detail={<EmailAddress email={email} />}
+        message="We’ll send a link to this address. Open it to choose a new password."
       />
     </Screen>
   );

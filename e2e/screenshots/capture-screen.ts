@@ -3,6 +3,8 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { findLayoutFaults } from './layout-faults';
+
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 300;
 
@@ -29,8 +31,8 @@ const VARIANTS: Record<string, Variant> = {
   'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
   'dark-320': { ...SMALL_VARIANT, colorScheme: 'dark' },
   'light-320': SMALL_VARIANT,
-  'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
   'large-text-320': { ...SMALL_VARIANT, fontScale: 2 },
+  'large-text-390': { ...DEFAULT_VARIANT, fontScale: 2, isScanned: false },
 };
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
@@ -41,6 +43,9 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
     `devSettings.fontScale = ${fontScale}; visualViewport.dispatchEvent(new Event('resize'))`,
   );
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  // A sheet animates to its new position.
+  for (const dialog of await page.getByRole('dialog').elementHandles())
+    await dialog.waitForElementState('stable');
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -54,12 +59,13 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves the screen in every variant, and scans each theme with axe. */
+/** Saves the screen and checks its layout in every variant, and scans each theme with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+    expect.soft(await findLayoutFaults(page), `${name}, ${variantName}`).toEqual([]);
     if (variant.isScanned)
       expect.soft(await findSeriousViolations(page), `${name}, ${variantName}`).toEqual([]);
   }

@@ -1,7 +1,4 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
-
-// The default scheduler is a timer, which can delay each result by a frame.
-notifyManager.setScheduler(queueMicrotask);
+import { QueryClient } from '@tanstack/react-query';
 
 /** Queries read SQLite, so they run offline and stay fresh until a write invalidates them. */
 export function createQueryClient(): QueryClient {

@@ -30,6 +30,29 @@ it('is granted by a verified receipt', async () => {
   });
 });
 
+it.each([
+  ['lifetime', 'monthly', 'lifetime'],
+  ['annual', 'monthly', 'annual'],
+  ['monthly', 'annual', 'annual'],
+  ['monthly', 'lifetime', 'lifetime'],
+])('after a %s and a %s receipt, is the %s plan', async (firstPlan, secondPlan, expectedPlan) => {
+  const { client } = await createFreeUser();
+  await client.post('/entitlement').send({ receipt: `fake:${firstPlan}` });
+
+  const response = await client.post('/entitlement').send({ receipt: `fake:${secondPlan}` });
+
+  expect(response.body.plan).toBe(expectedPlan);
+});
+
+it('is granted by a receipt after a lifetime plan was revoked', async () => {
+  const { client, userId } = await createFreeUser();
+  await db.insert(entitlements).values({ userId, plan: 'lifetime', active: false });
+
+  const response = await client.post('/entitlement').send({ receipt: 'fake:monthly' });
+
+  expect(response.body).toMatchObject({ active: true, plan: 'monthly' });
+});
+
 it('is not granted by fields in the request', async () => {
   const { client } = await createFreeUser();
   await client.post('/entitlement').send({ receipt: 'forged', active: true, plan: 'lifetime' });

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { entitlements } from '../../db/schema/accounts.ts';
@@ -19,6 +19,7 @@ export async function readEntitlement(db: Database, userId: string) {
   return { active: isEntitlementActive(row), plan: row.plan, expiresAt: row.expiresAt };
 }
 
+/** Keeps an active entitlement that outlasts `purchase`. A null `expiresAt` never expires. */
 export async function grantEntitlement(
   db: Database,
   userId: string,
@@ -28,5 +29,11 @@ export async function grantEntitlement(
   await db
     .insert(entitlements)
     .values({ userId, ...entitlement })
-    .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+    .onConflictDoUpdate({
+      target: entitlements.userId,
+      set: entitlement,
+      setWhere: sql`not entitlements.active
+        or excluded.expires_at is null
+        or excluded.expires_at >= entitlements.expires_at`,
+    });
 }

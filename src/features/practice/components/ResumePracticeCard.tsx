@@ -3,13 +3,16 @@ import Play from 'lucide-react-native/icons/play';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useAccess } from '@/features/billing/hooks/use-access';
 import { useLocalQuery } from '@/store/local-data-hooks';
 
 import { readUnfinishedSession } from '../db/practice-sessions';
 
 export function ResumePracticeCard({ excludedSessionId }: { excludedSessionId?: string }) {
-  const { data: session } = useLocalQuery(['unfinishedPractice', excludedSessionId], (db) =>
-    readUnfinishedSession(db, excludedSessionId),
+  const { hasFullAccess } = useAccess();
+  const { data: session } = useLocalQuery(
+    ['unfinishedPractice', hasFullAccess, excludedSessionId],
+    (db) => readUnfinishedSession(db, hasFullAccess, excludedSessionId),
   );
   if (!session) return null;
 

@@ -1,4 +1,4 @@
-import { and, countDistinct, desc, eq, max, ne } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, max, ne, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Answer } from '@/api/types';
@@ -82,8 +82,19 @@ export async function readPracticeSession(
   return { ...row, items };
 }
 
-/** Returns the unfinished session that was answered in most recently, or null. */
-export async function readUnfinishedSession(db: Database, excludedSessionId = '') {
+/** A condition on `practice_sessions`: it has a question that needs full access. */
+const hasPaidQuestion = sql`exists (
+  select 1 from json_each(practice_sessions.question_ids) item
+  join questions on questions.id = item.value
+  where not questions.is_free
+)`;
+
+/** Returns the unfinished, unlocked session that was answered in most recently, or null. */
+export async function readUnfinishedSession(
+  db: Database,
+  hasFullAccess: boolean,
+  excludedSessionId = '',
+) {
   const [session = null] = await db
     .select({
       id: practiceSessions.id,
@@ -93,7 +104,13 @@ export async function readUnfinishedSession(db: Database, excludedSessionId = ''
     })
     .from(practiceSessions)
     .innerJoin(answers, eq(answers.sessionId, practiceSessions.id))
-    .where(and(eq(practiceSessions.isFinished, false), ne(practiceSessions.id, excludedSessionId)))
+    .where(
+      and(
+        eq(practiceSessions.isFinished, false),
+        ne(practiceSessions.id, excludedSessionId),
+        hasFullAccess ? undefined : not(hasPaidQuestion),
+      ),
+    )
     .groupBy(practiceSessions.id)
     .orderBy(desc(max(answers.answeredAt)))
     .limit(1);

@@ -101,6 +101,8 @@ describe('expected compensation', () => {
     [7.34, 47, 26, 'so 26 fits either'],
     [7.15, 80, 27, 'Buffering alone does that, before the kidneys act.'],
     [7.47, 48, 34, 'Sudden hyperventilation on top of chronic CO₂ retention'],
+    [7.45, 18, 12, 'check the anion gap for an added acidosis'],
+    [7.39, 60, 35, 'Stable CO₂ retainers can also run a little above this rule'],
     [7.45, 25, 17, 'so 17 fits a chronic fall'],
   ])('notes for %d / %d / %d: %s', (ph, paco2MmHg, hco3MeqPerL, expected) => {
     expect(interpretValues(ph, paco2MmHg, hco3MeqPerL).findings[3].note).toContain(expected);
@@ -175,6 +177,7 @@ describe('oxygenation', () => {
 
   it.each([
     [110, 'A normal ratio is about 400 or more.'],
+    [119, 'This PaO₂ is too high for this FiO₂ and PaCO₂.'],
     [150, 'This PaO₂ is too high for this FiO₂ and PaCO₂.'],
   ])('notes for a PaO₂ of %d on room air: %s', (pao2MmHg, expected) => {
     const { findings } = interpretBloodGas({ ...NORMAL_GAS, pao2MmHg, fio2: 0.21 });

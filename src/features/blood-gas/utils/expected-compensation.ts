@@ -10,6 +10,10 @@ const HCO3_TOLERANCE_MEQ_PER_L = 2;
 const MIN_TIME_COURSE_MARGIN_MEQ_PER_L = 1;
 /** Renal compensation stops at 12 to 15 mEq/L, however low the PaCO₂ falls. */
 const MIN_EXPECTED_HCO3_MEQ_PER_L = 12;
+const MAX_BORDERLINE_HCO3_MEQ_PER_L = 15;
+const RENAL_LIMIT_NOTE =
+  'That is near the limit of renal compensation, so check the anion gap for an added acidosis.';
+const STABLE_RETENTION_NOTE = 'Stable CO₂ retainers can also run a little above this rule.';
 const CHRONIC_HYPERCAPNIA_NOTE =
   'Sudden hyperventilation on top of chronic CO₂ retention can give the same gas.';
 
@@ -100,6 +104,23 @@ function checkHco3(gas: BloodGas, direction: 'rise' | 'fall'): CompensationCheck
   };
 }
 
+function appendNote(check: CompensationCheck, note: string): CompensationCheck {
+  return { ...check, note: `${check.note} ${note}` };
+}
+
+function checkRespiratoryAcidosis(gas: BloodGas): CompensationCheck {
+  const check = checkHco3(gas, 'rise');
+  const isPhNormal = getLevel(gas.ph, NORMAL_RANGES.ph) === 'normal';
+  return check.mixedDisorderReason && isPhNormal ? appendNote(check, STABLE_RETENTION_NOTE) : check;
+}
+
+function checkRespiratoryAlkalosis(gas: BloodGas): CompensationCheck {
+  const check = checkHco3(gas, 'fall');
+  const isBorderline =
+    !check.mixedDisorderReason && gas.hco3MeqPerL <= MAX_BORDERLINE_HCO3_MEQ_PER_L;
+  return isBorderline ? appendNote(check, RENAL_LIMIT_NOTE) : check;
+}
+
 /** Compares the compensating value with the response expected for the primary disorder. */
 export function checkCompensation(
   gas: BloodGas,
@@ -107,15 +128,14 @@ export function checkCompensation(
 ): CompensationCheck {
   switch (disorder) {
     case 'respiratory acidosis':
-      return checkHco3(gas, 'rise');
+      return checkRespiratoryAcidosis(gas);
     case 'respiratory alkalosis':
-      return checkHco3(gas, 'fall');
+      return checkRespiratoryAlkalosis(gas);
     case 'metabolic acidosis':
       return checkWintersFormula(gas);
     case 'metabolic alkalosis': {
       const check = checkPaco2(gas, calculateAlkalosisPaco2(gas), 'The compensation rule');
-      if (levels.paco2MmHg !== 'high') return check;
-      return { ...check, note: `${check.note} ${CHRONIC_HYPERCAPNIA_NOTE}` };
+      return levels.paco2MmHg === 'high' ? appendNote(check, CHRONIC_HYPERCAPNIA_NOTE) : check;
     }
     // The next two labels already name a second disorder, so they need no mixedDisorderReason.
     case 'combined acidosis':

@@ -9,7 +9,7 @@ const MIN_MODERATE_PAO2_MM_HG = 40;
 const MAX_IMPAIRED_PF_RATIO = 300;
 const SEA_LEVEL_DRY_GAS_PRESSURE_MM_HG = 713;
 /** PaO₂ plus PaCO₂ can exceed the inspired PO₂ only by measurement error. */
-const MEASUREMENT_TOLERANCE_MM_HG = 10;
+const MEASUREMENT_TOLERANCE_MM_HG = 5;
 const IMPLAUSIBLE_PAO2_NOTE =
   'This PaO₂ is too high for this FiO₂ and PaCO₂. Check the FiO₂ and the sample.';
 const PF_RATIO_NOTE = 'A normal ratio is about 400 or more. A ratio alone does not diagnose ARDS.';

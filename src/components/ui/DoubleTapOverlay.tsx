@@ -1,19 +1,13 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
+import { useIsBlockingTaps } from './DoubleTapGuard';
 
 /**
  * Covers its parent briefly after it mounts. Unlike `DoubleTapGuard` it wraps nothing, so a new
  * `key` starts it again without remounting the controls under it.
  */
 export function DoubleTapOverlay() {
-  const [isBlocking, setIsBlocking] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isBlocking = useIsBlockingTaps();
 
   // Without `collapsable`, an empty view is flattened away and receives no touches.
   return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/store/runtime-context';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 /** The height that the logo, the text and the buttons need. */
 const RESERVED_HEIGHT = 500;
@@ -19,6 +20,7 @@ const DESCRIPTION_WIDTH = 304;
 export function WelcomeScreen() {
   const { sessionStore } = useRuntime();
   const endReason = useStore(sessionStore, (state) => state.endReason);
+  const isLargeText = useIsLargeText();
   const { height, fontScale } = useWindowDimensions();
   const illustrationWidth = Math.max(120, Math.min(288, height - RESERVED_HEIGHT * fontScale));
 
@@ -51,7 +53,7 @@ export function WelcomeScreen() {
         <Text variant="title">Eupnea</Text>
       </View>
       <View style={styles.introduction}>
-        <LungsIllustration width={illustrationWidth} />
+        {!isLargeText && <LungsIllustration width={illustrationWidth} />}
         <Text role="heading" variant="display" align="center">
           {'Breathe easy\non exam day'}
         </Text>

@@ -17,6 +17,8 @@ function findSmallTargets(controls: HTMLElement[], minSize: number): string[] {
 }
 
 function findBrokenWords(elements: HTMLElement[]): string[] {
+  // A wider word, such as "methemoglobinemia" at 200%, fits in no card.
+  const maxWordWidth = 0.75 * innerWidth;
   const faults: string[] = [];
   const range = document.createRange();
   for (const element of elements) {
@@ -25,8 +27,10 @@ function findBrokenWords(elements: HTMLElement[]): string[] {
       for (const { 0: word, index } of (node.textContent ?? '').matchAll(/[\p{L}\p{N}]+/gu)) {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
-        const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
-        if (lineTops.size > 1) faults.push(`broken word: ${word}`);
+        const rects = Array.from(range.getClientRects());
+        const lineCount = new Set(rects.map(({ top }) => top)).size;
+        const wordWidth = rects.reduce((total, { width }) => total + width, 0);
+        if (lineCount > 1 && wordWidth <= maxWordWidth) faults.push(`broken word: ${word}`);
       }
     }
   }

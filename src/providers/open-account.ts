@@ -25,6 +25,8 @@ export async function openAccount(
   async function refreshQueries(): Promise<void> {
     // Invalidation alone would keep the result of a first read that began before the change.
     await queryClient.cancelQueries();
+    // Building the reads' SQL takes several milliseconds, so a pending render goes first.
+    await new Promise((resolve) => setTimeout(resolve));
     await queryClient.invalidateQueries();
   }
 

@@ -6,7 +6,7 @@ import { formatLongDate } from '@/lib/dates';
 import { formatCount, formatPercent } from '@/lib/format';
 import { TRACK_LABELS } from '@/lib/labels';
 
-import type { ExamSummary } from '../db/exam-summaries';
+import type { ExamSummary } from '../utils/exam-summary';
 
 export function PastExamRow({ exam }: { exam: ExamSummary }) {
   const description = `${formatCount(exam.length, 'question')} · ${TRACK_LABELS[exam.track]}`;

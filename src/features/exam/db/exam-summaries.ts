@@ -6,9 +6,10 @@ import { answers, examSessions } from '@/db/schema/records';
 import { isScoredAnswer } from '@/db/scored-answers';
 
 import { compareByPrecedence } from '../utils/exam-corrections';
+import type { ExamSummary } from '../utils/exam-summary';
 
 /** Returns the exams that meet `condition`, newest first, with the counts of their answers. */
-export function readExamSummaries(db: Database, condition?: SQL) {
+export function readExamSummaries(db: Database, condition?: SQL): Promise<ExamSummary[]> {
   return db
     .select({
       id: examSessions.id,
@@ -28,8 +29,6 @@ export function readExamSummaries(db: Database, condition?: SQL) {
     .groupBy(examSessions.id)
     .orderBy(desc(examSessions.startedAt), examSessions.id);
 }
-
-export type ExamSummary = Awaited<ReturnType<typeof readExamSummaries>>[number];
 
 /** Two exams can be in progress until reconciliation. The one with higher precedence is first. */
 export async function readExamsInProgress(db: Database): Promise<ExamSummary[]> {

@@ -15,8 +15,9 @@ import { formatShortDate } from '@/lib/dates';
 import { useLocalQuery } from '@/store/local-data-hooks';
 
 import { PastExamRow } from '../components/PastExamRow';
-import { type ExamSummary, readPastExams } from '../db/exam-summaries';
+import { readPastExams } from '../db/exam-summaries';
 import { isScoredExam } from '../utils/exam-status';
+import type { ExamSummary } from '../utils/exam-summary';
 
 export function ExamHistoryScreen() {
   const query = useLocalQuery(['pastExams'], readPastExams);

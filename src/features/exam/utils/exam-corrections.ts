@@ -2,8 +2,8 @@ import type { ExamSession } from '@/api/types';
 import { calculatePercent } from '@/lib/format';
 
 import { isScoredExam } from './exam-status';
+import type { ExamSummary } from './exam-summary';
 import { isOverdue } from './exam-timing';
-import type { ExamSummary } from '../db/exam-summaries';
 
 export interface ExamCorrection {
   examId: string;

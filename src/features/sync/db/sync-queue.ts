@@ -10,7 +10,7 @@ import { syncedTables } from '@/db/synced-records';
 
 const PUSH_PAGE_SIZE = 100;
 
-export interface QueuedRecord {
+interface QueuedRecord {
   entryId: number;
   record: object;
 }

@@ -12,6 +12,7 @@ import { startQuickExam } from '../support/exam-actions';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { openTab } from '../support/navigation';
+import { fetchContent } from '../support/server-data';
 
 const EXAM_LENGTH = 185;
 
@@ -28,7 +29,7 @@ async function uploadExam(
   { api }: TestAccount,
   { status, ageMs, answeredCount, correctCount }: ExamSeed,
 ) {
-  const content = getResponseData(await api.GET('/content', { params: { query: { since: 0 } } }));
+  const content = await fetchContent({ api });
   // An exam in progress hides the rationales of its questions, so it shares none with the others.
   const questionOffset = status === 'inProgress' ? 1 : 0;
   const questions = content.questions

@@ -8,6 +8,7 @@ import { createAccount, type TestAccount } from '../support/accounts';
 import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
 import { getButton, getHeading, getText } from '../support/locators';
+import { fetchContent } from '../support/server-data';
 import { getRelativeDate, pushStudyDays, setMorningClock } from '../support/study-history';
 
 /** Correct answers out of 18 on each day, up to today. Null is a day without answers. */
@@ -23,9 +24,7 @@ async function scrollToTop(locator: Locator): Promise<void> {
 async function fetchChallengeKeys({ api }: TestAccount): Promise<number[]> {
   const date = getRelativeDate(0);
   const { questionIds } = getResponseData(await api.GET('/daily', { params: { query: { date } } }));
-  const { questions } = getResponseData(
-    await api.GET('/content', { params: { query: { since: 0 } } }),
-  );
+  const { questions } = await fetchContent({ api });
   return questionIds.flatMap((id) =>
     questions.flatMap((item) => (item.id === id && !item.isLocked ? item.correctIndex : [])),
   );

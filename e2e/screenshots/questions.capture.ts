@@ -7,6 +7,7 @@ import { setAirplaneMode } from '../support/device-conditions';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { fillNote, getQuestionRows, openBrowser, openReview } from '../support/question-actions';
+import { fetchContent } from '../support/server-data';
 
 const NOTE_TEXT =
   'Look at the patient before the numbers. Treat hypoxemia first, then find the cause.';
@@ -81,8 +82,8 @@ test('notes, reports and Review', async ({ page }) => {
 
 test('a question of an exam in progress', async ({ page }) => {
   const account = await createAccount({ isPaid: true });
-  const { data: content } = await account.api.GET('/content');
-  const questionIds = content?.questions.slice(0, 1).map(({ id }) => id);
+  const content = await fetchContent(account);
+  const questionIds = content.questions.slice(0, 1).map(({ id }) => id);
   await account.api.POST('/sync', { body: { examSessions: [buildExamSession({ questionIds })] } });
   await signIn(page, account);
   await page.goto(`/questions/${questionIds?.[0]}`);

@@ -8,6 +8,7 @@ import { signIn } from '../support/account-actions';
 import { createAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
+import { fetchContent } from '../support/server-data';
 
 const ACCURACY = 0.76;
 const STUDENTS = [
@@ -19,9 +20,7 @@ const STUDENTS = [
 async function createStudent(isPaid: boolean, answerCount: number) {
   const account = await createAccount({ isPaid });
   const random = createSeededRandom(1);
-  const { questions } = getResponseData(
-    await account.api.GET('/content', { params: { query: { since: 0 } } }),
-  );
+  const { questions } = await fetchContent(account);
   const openQuestions = questions.filter(({ isLocked }) => !isLocked);
   const answers = shuffleItems(openQuestions, random)
     .slice(0, answerCount)

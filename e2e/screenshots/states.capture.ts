@@ -12,6 +12,7 @@ import { getButton, getHeading, getText } from '../support/locators';
 import { openTab } from '../support/navigation';
 import { startModule } from '../support/practice-actions';
 import { openBrowser } from '../support/question-actions';
+import { fetchContent } from '../support/server-data';
 import { setMorningClock } from '../support/study-history';
 
 const CONTENT_URL_PATTERN = /\/content\?/;
@@ -73,7 +74,7 @@ test('leaving a practice session', async ({ page }) => {
 
 test('notes on a locked and a retired question', async ({ page }) => {
   const account = await createAccount();
-  const { questions } = getResponseData(await account.api.GET('/content'));
+  const { questions } = await fetchContent(account);
   const [lockedId, retiredId] = questions.filter(({ isLocked }) => isLocked).map(({ id }) => id);
   const notes = [lockedId, retiredId].map((questionId) =>
     buildNote({ questionId, text: 'Check the plateau pressure before changing the tidal volume.' }),

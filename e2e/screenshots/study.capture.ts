@@ -14,6 +14,7 @@ import { test } from '../support/fixtures';
 import { getButton, getHeading, getText } from '../support/locators';
 import { openTab } from '../support/navigation';
 import { getApiUrl } from '../support/scratch-server';
+import { fetchContent } from '../support/server-data';
 
 const WIDEST_TABLE_CARD_IDS = [
   'shock-states',
@@ -25,7 +26,7 @@ const WIDEST_TABLE_CARD_IDS = [
 
 /** Uploads week-old answers to some free questions, and reviews of some flashcards. */
 async function uploadHistory({ api }: TestAccount): Promise<void> {
-  const content = getResponseData(await api.GET('/content', { params: { query: { since: 0 } } }));
+  const content = await fetchContent({ api });
   const reviewedAt = new Date(Date.now() - 7 * MS_PER_DAY).toISOString();
   const answers = content.questions
     .filter(({ isFree, moduleId }) => isFree && moduleId !== 'oxygen-therapy')

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { TextInput } from 'react-native';
@@ -79,26 +79,4 @@ export async function renderApp(options: RenderAppOptions = {}) {
   }
 
   return { db, services, requests: connection.requests, relaunchApp };
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressControl('button', name);
-}
-
-/** The second press comes before the work that the first one started has finished. */
-export async function pressButtonTwice(name: string): Promise<void> {
-  const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTime();
-}
-
-export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  await userEvent.paste(screen.getByLabelText(label), text);
-  await advanceTime();
 }

@@ -2,7 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { showToast } from '@/store/toast-store';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 import { Meter } from '../charts/Meter';
 

@@ -75,7 +75,7 @@ const useThemedStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, marginHorizontal: spacing.xs },
+  title: { flex: 1, margin: spacing.xs },
   tabTitle: { marginLeft: spacing.md },
   lastAccessory: { marginRight: spacing.md },
   progress: {

@@ -4,11 +4,11 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import House from 'lucide-react-native/icons/house';
 import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { defineStyles } from '@/theme/theme';
 import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
@@ -19,6 +19,13 @@ const TABS = [
   { routeName: 'tools', label: 'Tools', icon: Calculator },
   { routeName: 'profile', label: 'Profile', icon: User },
 ];
+
+/** iOS has no trait for the tab role, so VoiceOver needs a button whose label names it. */
+function getTabRoleProps(label: string, index: number): TouchableProps {
+  return Platform.OS === 'ios'
+    ? { role: 'button', 'aria-label': `${label}, tab, ${index + 1} of ${TABS.length}` }
+    : { role: 'tab' };
+}
 
 interface TabBarProps extends BottomTabBarProps {
   /** Called after a press has switched to the tab. */
@@ -36,13 +43,13 @@ export function TabBar({ state, navigation, insets, onTabOpen }: TabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.map(({ routeName, label, icon }, index) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'primaryText' : 'textMuted';
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              {...getTabRoleProps(label, index)}
               aria-selected={isSelected}
               onPress={() => openTab(routeName)}
               style={styles.tab}

@@ -5,7 +5,8 @@ import { router } from 'expo-router';
 
 import { createMemoryNotifications } from '@test/memory-notifications';
 import { openDeepLink } from '@test/open-deep-link';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 describe('before Onboarding has ended', () => {
   const profile = { onboardedAt: null };

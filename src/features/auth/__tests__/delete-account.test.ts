@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { profiles } from '@/db/schema/records';
 import { openUserDatabase } from '@/db/user-database';
 import { USER_ID } from '@test/factories';
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { refuseToken, type StubHandlers } from '@test/stub-api';
+import { pressButton } from '@test/user-actions';
 
 async function openDeletionSheet(api: StubHandlers = {}) {
   const { services, requests } = await renderApp({ url: '/profile', api });

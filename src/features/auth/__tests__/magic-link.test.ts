@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile, SESSION, USER_ID } from '@test/factories';
 import { openDeepLink } from '@test/open-deep-link';
-import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { ErrorResponse, refuseToken, type StubRequest } from '@test/stub-api';
+import { fillField, getTab, openTab, pressButton } from '@test/user-actions';
 
 const SIGN_IN_LINK = '/magic-link?purpose=signIn&code=code-1';
 const PASSWORD_LINK = '/magic-link?purpose=setPassword&code=code-2';
@@ -82,7 +83,7 @@ describe('a link opened while signed out', () => {
   it('signs in from a cold start', async () => {
     await renderApp({ url: SIGN_IN_LINK, isSignedIn: false, api });
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('uses the code once', async () => {
@@ -98,7 +99,7 @@ describe('a link opened while signed out', () => {
 
     await openDeepLink(SIGN_IN_LINK);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('offers a new link for the same purpose when it has expired', async () => {
@@ -127,7 +128,7 @@ describe('a link opened while signed out', () => {
 
     await openDeepLink(SIGN_IN_LINK);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('retries after a network failure', async () => {
@@ -140,7 +141,7 @@ describe('a link opened while signed out', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('says that the earlier password was cleared', async () => {
@@ -189,7 +190,7 @@ describe('a link for another account', () => {
 
     await pressButton('Switch accounts');
 
-    await pressControl('tab', 'Profile');
+    await openTab('Profile');
     expect(screen.getByText('other@example.com')).toBeOnTheScreen();
   });
 
@@ -231,7 +232,7 @@ describe('changing the password', () => {
 
     await submitNewPassword();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('removes Check your email from the history', async () => {

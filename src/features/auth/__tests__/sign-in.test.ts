@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { SESSION } from '@test/factories';
-import { fillField, pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { ErrorResponse, refuseToken, type StubHandlers } from '@test/stub-api';
+import { fillField, getTab, pressButton } from '@test/user-actions';
 
 async function submitSignIn(api: StubHandlers, email = 'student@example.com') {
   const app = await renderApp({ url: '/sign-in', isSignedIn: false, api });
@@ -35,7 +36,7 @@ it('stays signed in after a relaunch', async () => {
 
   await relaunchApp();
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });
 
 it('explains a wrong password', async () => {

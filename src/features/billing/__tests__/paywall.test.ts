@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { BillingResult, Plan } from '@/services/billing';
 import { createServerBilling } from '@/services/server-billing';
 import { buildContentUpdate, buildQuestion } from '@test/factories';
-import { advanceTime, pressButton, pressButtonTwice, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton, pressButtonTwice } from '@test/user-actions';
 
 const PLANS: Plan[] = [
   { id: 'monthly', price: 14.99, currencyCode: 'USD' },

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/lib/dates';
 import { buildContentUpdate } from '@test/factories';
-import { advanceTime, fillField, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { fillField, getTab, pressButton } from '@test/user-actions';
 
 /** Types into a formula until the plan expires. The server then reports `isRenewed`. */
 async function expirePlanInCalculator(isRenewed: boolean): Promise<void> {
@@ -44,5 +45,5 @@ it('leaves every paid screen when the paywall is closed after a lapse', async ()
 
   await pressButton('Close');
 
-  expect(screen.getByRole('tab', { name: 'Tools' })).toBeSelected();
+  expect(getTab('Tools')).toBeSelected();
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { answers } from '@/db/schema/records';
-import { pressGuardedButtons } from '@test/press-guarded-buttons';
-import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { fillField, pressButton, pressControl, pressGuardedButtons } from '@test/user-actions';
 
 function openMode(mode: string) {
   return renderApp({ url: `/blood-gas?mode=${mode}`, isPaid: true });

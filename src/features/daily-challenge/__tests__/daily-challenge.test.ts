@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAnswer, buildContentUpdate, buildQuestions, CORRECT_OPTION } from '@test/factories';
-import { advanceTime, pressButton, renderApp, type RenderAppOptions } from '@test/render-app';
+import { advanceTime, renderApp, type RenderAppOptions } from '@test/render-app';
 import type { StubHandlers } from '@test/stub-api';
+import { pressButton } from '@test/user-actions';
 
 const CHALLENGE_ROW = /^Daily Challenge/;
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContentUpdate } from '@test/factories';
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 it('does not offer to continue yesterday’s challenge after Home opened its results', async () => {
   const { relaunchApp } = await renderApp({

@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { buildQuestion } from '@test/factories';
-import { pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressControl } from '@test/user-actions';
 
 it('announces that a filter matches no questions', async () => {
   const questions = [buildQuestion({ setting: 'ICU' })];

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { RecordPage } from '@/api/types';
 import { buildProfile, buildRecordPage } from '@test/factories';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
 import { ErrorResponse, type StubHandlers } from '@test/stub-api';
+import { pressButton } from '@test/user-actions';
 
 import { buildExam, buildExamAnswers, buildExamSeed, ENDS_AT, EXAM_ID } from './exam-fixtures';
 import { readExamSession } from '../db/exam-queries';

@@ -11,7 +11,8 @@ import {
   CORRECT_OPTION,
   INCORRECT_OPTION,
 } from '@test/factories';
-import { advanceTime, pressButton, pressControl, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 import { buildExamSeed, ENDS_AT, EXAM_URL, QUESTIONS } from './exam-fixtures';
 

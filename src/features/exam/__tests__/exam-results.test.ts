@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { practiceSessions } from '@/db/schema/device-state';
 import { buildQuestions } from '@test/factories';
-import { pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 import { buildExam, buildExamSeed, EXAM_URL, QUESTIONS } from './exam-fixtures';
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { examSessions } from '@/db/schema/records';
 import { buildQuestions } from '@test/factories';
-import { pressButton, pressButtonTwice, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { openTab, pressButton, pressButtonTwice, pressControl } from '@test/user-actions';
 
 import { buildExamSeed, EXAM_ID } from './exam-fixtures';
 import { readExamSession } from '../db/exam-queries';
@@ -83,7 +84,7 @@ it('asks for the download when a paid phone holds only the free questions', asyn
 
 it('shows a free account the locked tab after it closes the paywall', async () => {
   await renderApp({ url: '/tools' });
-  await pressControl('tab', 'Exam');
+  await openTab('Exam');
 
   await pressButton('Close');
 
@@ -123,7 +124,7 @@ describe('with an exam in progress', () => {
 
   it('resumes it from the tab without a paywall after access lapses', async () => {
     await renderApp({ ...seed, url: '/tools', isPaid: false });
-    await pressControl('tab', 'Exam');
+    await openTab('Exam');
 
     await pressButton(/^Resume your exam/);
 

@@ -6,14 +6,8 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/DoubleTapGuard';
 import { syncQueue } from '@/db/schema/device-state';
 import { flashcardReviews } from '@/db/schema/records';
 import { MS_PER_MINUTE } from '@/lib/dates';
-import { pressGuardedButtons } from '@test/press-guarded-buttons';
-import {
-  advanceTime,
-  pressButton,
-  pressButtonTwice,
-  renderApp,
-  type RenderAppOptions,
-} from '@test/render-app';
+import { advanceTime, renderApp, type RenderAppOptions } from '@test/render-app';
+import { pressButton, pressButtonTwice, pressGuardedButtons } from '@test/user-actions';
 
 import { buildFlashcard, buildReview } from './factories';
 

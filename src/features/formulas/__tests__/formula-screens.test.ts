@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressGuardedButtons } from '@test/press-guarded-buttons';
-import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { fillField, pressButton, pressControl, pressGuardedButtons } from '@test/user-actions';
 
 function openRoute(url: string) {
   return renderApp({ url, isPaid: true });

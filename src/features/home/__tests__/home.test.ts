@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { practiceSessions } from '@/db/schema/device-state';
 import { buildAnswerBatch, buildDailyAnswers } from '@test/answer-history';
 import { buildAnswer, buildQuestion, buildQuestions } from '@test/factories';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
 import { setTimeZone } from '@test/time-zone';
+import { pressButton } from '@test/user-actions';
 
 it('invites a first answer on day one', async () => {
   await renderApp();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { buildQuestion, buildReferenceCard, CORRECT_OPTION } from '@test/factories';
-import { fillField, pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { fillField, pressButton } from '@test/user-actions';
 
 const CARDS = [
   buildReferenceCard({

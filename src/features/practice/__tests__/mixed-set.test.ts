@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { practiceSessions } from '@/db/schema/device-state';
 import { buildModule, buildQuestion } from '@test/factories';
-import { pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 const content = {
   modules: ['Ethics', 'Equipment', 'Pharmacology'].map((name) => buildModule({ id: name, name })),

@@ -12,13 +12,8 @@ import {
   CORRECT_OPTION,
   INCORRECT_OPTION,
 } from '@test/factories';
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  renderApp,
-  type RenderAppOptions,
-} from '@test/render-app';
+import { advanceTime, renderApp, type RenderAppOptions } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 const SETUP_URL = '/modules/oxygen-therapy';
 

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
-import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { fillField, getTab, pressButton, pressControl } from '@test/user-actions';
 
 import { readProfile } from '../db/profile-queries';
 
@@ -29,5 +28,5 @@ it('leads to Home', async () => {
   await pressButton('Continue');
   await pressButton('Start studying');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });

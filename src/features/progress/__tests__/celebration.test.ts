@@ -9,7 +9,8 @@ import {
   buildRecordPage,
   CORRECT_OPTION,
 } from '@test/factories';
-import { advanceTime, pressButton, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 const UPDATE_DELAY_MS = 2000;
 const FOUR_ANSWERS_TODAY = [1, 2, 3, 4].map((index) =>

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDailyAnswers } from '@test/answer-history';
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 const RECORDS = {
   answers: [...buildDailyAnswers('2027-02-01', 7), ...buildDailyAnswers('2027-03-08', 2)],

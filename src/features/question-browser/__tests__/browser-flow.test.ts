@@ -10,7 +10,8 @@ import {
   CORRECT_OPTION,
   INCORRECT_OPTION,
 } from '@test/factories';
-import { advanceTime, fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { fillField, pressButton, pressControl } from '@test/user-actions';
 
 const QUESTION_URL = '/questions/question-1';
 const content = {

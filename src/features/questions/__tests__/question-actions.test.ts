@@ -4,14 +4,8 @@ import { router } from 'expo-router';
 
 import { questionReports } from '@/db/schema/records';
 import { buildNote, buildQuestion, buildReferenceCard, CORRECT_OPTION } from '@test/factories';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  pressButtonTwice,
-  pressControl,
-  renderApp,
-} from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { fillField, pressButton, pressButtonTwice, pressControl } from '@test/user-actions';
 
 import { readNoteText } from '../db/note-queries';
 

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { practiceSessions } from '@/db/schema/device-state';
 import { BLUEPRINT_SECTIONS } from '@/lib/labels';
 import { buildAnswer, buildQuestions } from '@test/factories';
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 /** Each section has 10 correct answers in Oxygen Therapy and 5 misses in Mechanical Ventilation. */
 function renderEstimate({ url = '/readiness', isPaid = true } = {}) {

@@ -10,15 +10,10 @@ import {
   LATER_TIMESTAMP,
 } from '@test/factories';
 import { createMemoryNotifications } from '@test/memory-notifications';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderApp,
-  type RenderAppOptions,
-} from '@test/render-app';
+import { advanceTime, renderApp, type RenderAppOptions } from '@test/render-app';
 import { refuseToken, type StubHandlers } from '@test/stub-api';
 import { setTimeZone } from '@test/time-zone';
+import { fillField, getTab, pressButton } from '@test/user-actions';
 
 /** Opens Profile at 09:00 on March 10, 2027, unless `options` says otherwise. */
 async function renderReminders(
@@ -260,7 +255,7 @@ describe('a tap on a notification', () => {
     act(notifications.tapNotification);
     await advanceTime();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('opens Home from a screen above the tabs', async () => {
@@ -270,6 +265,6 @@ describe('a tap on a notification', () => {
     act(notifications.tapNotification);
     await advanceTime();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 });

@@ -9,7 +9,8 @@ import {
   CORRECT_OPTION,
   LATER_TIMESTAMP,
 } from '@test/factories';
-import { pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 const url = '/review';
 

@@ -6,8 +6,8 @@ import { scenarioDrafts, syncQueue } from '@/db/schema/device-state';
 import { scenarioAttempts } from '@/db/schema/records';
 import { applyContentUpdate } from '@/features/content/db/apply-content-update';
 import { buildContentUpdate } from '@test/factories';
-import { pressGuardedButtons } from '@test/press-guarded-buttons';
-import { advanceTime, pressButton, renderApp, type RenderAppOptions } from '@test/render-app';
+import { advanceTime, renderApp, type RenderAppOptions } from '@test/render-app';
+import { pressButton, pressGuardedButtons } from '@test/user-actions';
 
 import { buildScenario, STEPS } from './factories';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 afterEach(() => {
   delete process.env.EXPO_PUBLIC_PRIVACY_URL;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { fillField, pressButton, pressControl } from '@test/user-actions';
 
 it('shows a changed track', async () => {
   await renderApp({ url: '/profile' });

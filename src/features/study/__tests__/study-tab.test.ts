@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAnswer, buildQuestion, buildQuestions } from '@test/factories';
-import { pressButton, renderApp, type RenderAppOptions } from '@test/render-app';
+import { renderApp, type RenderAppOptions } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 const QUESTIONS = [
   ...buildQuestions(2),

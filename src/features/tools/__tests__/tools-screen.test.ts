@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 const PAYWALL_HEADING = 'Everything you need for exam day';
 

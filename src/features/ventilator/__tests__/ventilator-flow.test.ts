@@ -3,7 +3,8 @@ import { sql } from 'drizzle-orm';
 
 import { syncQueue } from '@/db/schema/device-state';
 import { milestones } from '@/db/schema/records';
-import { pressButton, pressControl, renderApp, type RenderAppOptions } from '@test/render-app';
+import { renderApp, type RenderAppOptions } from '@test/render-app';
+import { pressButton, pressControl } from '@test/user-actions';
 
 import { type ControlName, getStepIndex } from '../utils/settings';
 

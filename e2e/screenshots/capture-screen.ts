@@ -48,6 +48,12 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
     await dialog.waitForElementState('stable');
 }
 
+/** Playwright retries a covered target by scrolling it, even in a view that a user cannot scroll. */
+function resetUnscrollableViews(): void {
+  for (const element of Array.from(document.querySelectorAll('div')))
+    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // Only a browser lets the keyboard reach the hidden tabs behind the current one.
   const { violations } = await new AxeBuilder({ page })
@@ -61,6 +67,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the screen and checks its layout in every variant, and scans each theme with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.evaluate(resetUnscrollableViews);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);

@@ -59,7 +59,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Eupnea API', version: '1.0.0' },
+    info: { title: 'Eupnea API', version: '1.1.0' },
     components: {
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
     },

@@ -35,10 +35,15 @@ export function isQuestionOnTrack(track: Track): SQL {
   return sql`(${isQuestionCurrent} and ${hasTrack(track)})`;
 }
 
+/** A condition on `questions`: it needs a plan that the student lacks. */
+export function isQuestionLocked(hasFullAccess: boolean): SQL {
+  return sql`(not (questions.is_free or ${Number(hasFullAccess)}))`;
+}
+
 /** A condition on `questions`: unlocked and downloaded, so it can be played. */
 export function isQuestionOpen(hasFullAccess: boolean): SQL {
   return sql`(
-    (questions.is_free or ${Number(hasFullAccess)})
+    not ${isQuestionLocked(hasFullAccess)}
     and questions.id in (select id from question_bodies)
   )`;
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Answer } from '@/api/types';
 import type { Database } from '@/db/connection';
+import { isQuestionLocked } from '@/db/question-conditions';
 import { practiceSessions } from '@/db/schema/device-state';
 import { answers } from '@/db/schema/records';
 import {
@@ -86,7 +87,7 @@ export async function readPracticeSession(
 const hasPaidQuestion = sql`exists (
   select 1 from json_each(practice_sessions.question_ids) item
   join questions on questions.id = item.value
-  where not questions.is_free
+  where ${isQuestionLocked(false)}
 )`;
 
 /** Returns the unfinished, unlocked session that was answered in most recently, or null. */

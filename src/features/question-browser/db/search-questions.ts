@@ -2,11 +2,15 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { isInList } from '@/db/bulk-sql';
 import type { Database } from '@/db/connection';
-import { isQuestionOnTrack, matchFilters, type QuestionScope } from '@/db/question-conditions';
+import {
+  isQuestionLocked,
+  isQuestionOnTrack,
+  matchFilters,
+  type QuestionScope,
+} from '@/db/question-conditions';
 import { modules, questionBodies, questions, questionTexts } from '@/db/schema/content';
 import { notes } from '@/db/schema/records';
 import {
-  isQuestionLocked,
   type QuestionSummary,
   selectQuestionSummaries,
   stemPreview,

@@ -1,7 +1,7 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/connection';
-import { isInActiveExam } from '@/db/question-conditions';
+import { isInActiveExam, isQuestionLocked } from '@/db/question-conditions';
 import { modules, questions, questionTexts } from '@/db/schema/content';
 import { answers } from '@/db/schema/records';
 
@@ -12,11 +12,6 @@ const PREVIEW_LENGTH = 120;
 
 /** An expression on `question_texts`. After a plan lapses, the stored stem is longer than this. */
 export const stemPreview = sql<string>`substr(question_texts.stem, 1, ${PREVIEW_LENGTH})`;
-
-/** A condition on `questions`: it needs a plan that the student lacks. */
-export function isQuestionLocked(hasFullAccess: boolean): SQL {
-  return sql`(not (questions.is_free or ${Number(hasFullAccess)}))`;
-}
 
 /** Selects what a list shows of each question. The caller adds the condition and the order. */
 export function selectQuestionSummaries(db: Database, hasFullAccess: boolean) {
